@@ -1,0 +1,60 @@
+import { AppError } from '../errors';
+
+export const ROOT = '/';
+
+// A backslash is an ordinary character in a name, but some hosts would split on it.
+const PARENT_STEP = /(^|[/\\])\.\.([/\\]|$)/;
+
+/** The names along a library path. Refuses any spelling that could leave the root. */
+export function segmentsOf(path: string): string[] {
+  if (PARENT_STEP.test(path) || path.includes('\0')) {
+    throw new AppError('forbidden', 'That path is outside the library');
+  }
+  return path.split('/').filter((segment) => segment !== '' && segment !== '.');
+}
+
+export function normalizePath(path: string): string {
+  return ROOT + segmentsOf(path).join('/');
+}
+
+export function childPath(folder: string, name: string): string {
+  return folder === ROOT ? ROOT + name : `${folder}/${name}`;
+}
+
+export function parentOf(path: string): string {
+  return path.slice(0, path.lastIndexOf('/')) || ROOT;
+}
+
+export function nameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** True for `folder` itself and for everything below it. */
+export function isWithin(path: string, folder: string): boolean {
+  return (
+    folder === ROOT || path === folder || (path.startsWith(folder) && path[folder.length] === '/')
+  );
+}
+
+/** Where `path` is after `from`, which holds it, has moved to `to`. */
+export function rebase(path: string, from: string, to: string): string {
+  return to + path.slice(from.length);
+}
+
+/** The path and each folder above it, the root aside, from the top down. */
+export function lineageOf(path: string): string[] {
+  const segments = segmentsOf(path);
+  return segments.map((_, depth) => ROOT + segments.slice(0, depth + 1).join('/'));
+}
+
+/** The app shows nothing named with a leading dot, nor anything inside such a folder. */
+export function isHidden(path: string): boolean {
+  return path.includes('/.');
+}
+
+const SCRATCH = /\/\.|\.sb-|\/~[^/]*$|\.tmp$/i;
+
+/** Editors write such files on the way to a save, then rename or delete them. */
+export function isScratch(path: string): boolean {
+  return SCRATCH.test(path);
+}

@@ -1,0 +1,193 @@
+/**
+ * What core needs from a host. Every failure is an `AppError`; a full disk is `no-space` with the
+ * message "Not enough storage". File paths here are absolute, decoded, and separated by "/".
+ */
+
+export interface FileStat {
+  /** `other` is a link, pipe or device: never followed and never listed. */
+  kind: 'file' | 'folder' | 'other';
+  /** Bytes; 0 for a folder. */
+  size: number;
+  /** Whole milliseconds since 1970. A folder's changes when its entries do. */
+  modifiedMs: number;
+  createdMs: number;
+  /** An iCloud file that is not on the device. Reading, hashing or copying fetches it. */
+  isEvicted?: boolean;
+}
+
+export interface FolderChild extends FileStat {
+  name: string;
+}
+
+export interface FileReader {
+  /** Up to `length` bytes that the caller may keep; fewer only at the end of the file. */
+  read(position: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface FileWriter {
+  /** One write at a time. The caller never changes `bytes` afterwards. */
+  write(bytes: Uint8Array): Promise<void>;
+  /** Closes the file and gives the SHA-256 of all that was written. */
+  finish(): Promise<string>;
+  /** Closes the file and leaves it to the caller to remove. Never rejects. */
+  abort(): Promise<void>;
+}
+
+export interface FilesPort {
+  /** Null when nothing is there, also when a parent is missing or is a file. */
+  stat(path: string): Promise<FileStat | null>;
+  /** One level, in any order. Rejects with `not-found` for a missing folder. */
+  list(path: string): Promise<FolderChild[]>;
+  /** Creates missing parents too; an existing folder is fine. */
+  makeFolder(path: string): Promise<void>;
+  /** One atomic step that replaces a file at `to`. Core never aims it at an existing folder. */
+  rename(from: string, to: string): Promise<void>;
+  /** Copies one file to a new path, natively. */
+  copy(from: string, to: string): Promise<void>;
+  /** A clone or hard link at a new path, where that costs no space; false where it would. */
+  clone(from: string, to: string): Promise<boolean>;
+  /** Removes a file or a whole folder; a missing path is fine. */
+  remove(path: string): Promise<void>;
+  /** Forces a file's bytes to storage. */
+  flush(path: string): Promise<void>;
+  /** Best effort: storage that refuses is no error. */
+  setModified(path: string, modifiedMs: number): Promise<void>;
+  openRead(path: string): Promise<FileReader>;
+  /** Creates a new file in an existing folder. */
+  openWrite(path: string): Promise<FileWriter>;
+  /** For small UTF-8 records. Null when missing. */
+  readText(path: string): Promise<string | null>;
+  /** Creates or truncates; not atomic. */
+  writeText(path: string, text: string): Promise<void>;
+  /** SHA-256 in lower-case hex, computed natively and in flat memory. */
+  hash(path: string): Promise<string>;
+  /** Free bytes on the volume of an existing folder. */
+  freeSpace(path: string): Promise<number>;
+}
+
+export interface KeyValuePort {
+  /** Every pair whose key starts with `prefix`. Keys hold letters, digits, "." and "-" only. */
+  read(prefix: string): Promise<Map<string, string>>;
+  /** Null removes a key. Each key changes atomically and, once this resolves, survives a kill. */
+  write(changes: Map<string, string | null>): Promise<void>;
+}
+
+/** Holds the server's password, apart from the other settings. */
+export interface SecretPort {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+}
+
+export interface RandomPort {
+  /** Cryptographically strong. */
+  bytes(count: number): Uint8Array;
+  uuid(): string;
+}
+
+export interface ClockPort {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  after(delayMs: number, callback: () => void): () => void;
+  /** Lets input, drawing and sockets run. Resolves in the background too. */
+  yieldTurn(): Promise<void>;
+}
+
+/** Tells a share sheet that is still open from one that was killed. */
+export interface ProcessPort {
+  /** Names this process; safe in a file name. */
+  readonly id: string;
+  isAlive(id: string): boolean;
+}
+
+export interface Connection {
+  readonly remoteAddress: string;
+  /**
+   * Sends in order. Resolves when the host is ready for more, and also once the connection has
+   * closed; never rejects. The caller never changes the bytes afterwards.
+   */
+  write(...parts: Uint8Array[]): Promise<void>;
+  /** A few more chunks may still arrive. */
+  pause(): void;
+  resume(): void;
+  /** Closes after everything written has been sent. */
+  end(): void;
+  destroy(): void;
+}
+
+export interface ConnectionEvents {
+  /** The receiver may keep `bytes`. */
+  onData(bytes: Uint8Array): void;
+  /** The peer has finished sending. Follows the last `onData`; some hosts close instead. */
+  onEnd(): void;
+  /** Called exactly once, last, whatever ended the connection. */
+  onClose(): void;
+}
+
+export interface ListenOptions {
+  host: string;
+  port: number;
+  onConnection(connection: Connection): ConnectionEvents;
+  /** The listener failed after it had started. */
+  onFailure(error: Error): void;
+}
+
+export interface Listener {
+  readonly port: number;
+  /** Frees the port. Open connections are the caller's to end. */
+  close(): Promise<void>;
+}
+
+export interface SocketsPort {
+  /** Rejects with `port-in-use`, `permission-denied` (local network access) or `failed`. */
+  listen(options: ListenOptions): Promise<Listener>;
+}
+
+export interface WifiAddress {
+  ip: string;
+  /** Dotted, as in 255.255.255.0. */
+  netmask: string;
+}
+
+export interface NetworkPort {
+  /** Null without Wi-Fi, or before it has an IPv4 address. */
+  wifi(): Promise<WifiAddress | null>;
+  onChange(listener: (wifi: WifiAddress | null) => void): () => void;
+}
+
+/** `expiring`: the background allowance is about to end. Reported only while serving. */
+export type LifecycleEvent = 'foreground' | 'background' | 'expiring';
+
+export interface LifecyclePort {
+  onChange(listener: (event: LifecycleEvent) => void): () => void;
+  /** While serving, the screen stays awake and the app asks for its background allowance. */
+  setServing(isServing: boolean): void;
+}
+
+export interface StorageLocation {
+  /** The user's files, and nothing else. */
+  root: string;
+  /** Private, and on the same volume as `root`, so that one rename brings a file in. */
+  workFolder: string;
+}
+
+export interface StoragePort {
+  local: StorageLocation;
+  /** Where share sheets queue jobs (the App Group on iOS); on the volume of every root. */
+  sharedFolder: string;
+  /** Absent on hosts that never offer iCloud. Resolves to null while it is unavailable. */
+  icloud?: () => Promise<StorageLocation | null>;
+}
+
+export interface Ports {
+  files: FilesPort;
+  keyValue: KeyValuePort;
+  secret: SecretPort;
+  random: RandomPort;
+  clock: ClockPort;
+  process: ProcessPort;
+  sockets: SocketsPort;
+  network: NetworkPort;
+  lifecycle: LifecyclePort;
+  storage: StoragePort;
+}

@@ -1,0 +1,49 @@
+import type { DuplicatePolicy, Library } from '../library/types';
+import type { Ports } from '../ports';
+
+export interface LoggedRequest {
+  /** Rises with each request. */
+  id: number;
+  method: string;
+  path: string;
+  atMs: number;
+  status: number;
+}
+
+export interface ServerState {
+  status: 'stopped' | 'starting' | 'running' | 'error';
+  hasWifi: boolean;
+  /** While running, as in `http://192.168.1.23:8080/`. */
+  url: string | null;
+  /** The error, or why the server stopped by itself. */
+  reason: string | null;
+  /** The system denied local network access, so the tab links to its settings. */
+  isPermissionDenied: boolean;
+  /** The last 50, newest first. */
+  recentRequests: LoggedRequest[];
+}
+
+export interface ServerConfig {
+  /** Read at each start; 0 picks a free port. The rest is read for each request. */
+  port: number;
+  user: string;
+  password: string;
+  duplicatePolicy: DuplicatePolicy;
+}
+
+export interface ServerOptions {
+  ports: Pick<Ports, 'sockets' | 'network' | 'lifecycle' | 'clock' | 'random'>;
+  getLibrary(): Library;
+  getConfig(): ServerConfig;
+  /** Status changes come at once; a burst of requests comes as a few calls a second. */
+  onChange(state: ServerState): void;
+}
+
+export interface WebDavServer {
+  getState(): ServerState;
+  /** Resolves once the state has settled; a failure shows there. */
+  start(): Promise<void>;
+  stop(reason?: string): Promise<void>;
+  /** Stops, and leaves no timer or subscription behind. */
+  dispose(): Promise<void>;
+}

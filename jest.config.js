@@ -1,0 +1,21 @@
+const onNode = {
+  testEnvironment: 'node',
+  transform: { '\\.(ts|js|mjs)$': '<rootDir>/testing/esbuildTransform.js' },
+  // These ship as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!(mime|plist|birpc)/)'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'core',
+      testMatch: ['<rootDir>/{core,platform/desktop,platform/memory}/**/__tests__/*.test.ts'],
+    },
+    require('./testing/interfaceProject'),
+    require('./testing/phoneProject')(onNode),
+    { ...onNode, displayName: 'system', testMatch: ['<rootDir>/e2e/**/*.test.ts'] },
+  ],
+};

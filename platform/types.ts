@@ -1,0 +1,18 @@
+import type { AppApi, AppState } from '../core/app/types';
+import type { ShareSession } from '../core/capture/types';
+
+/** What the screens get from the phone (`connect.ts`) or from the browser (`connect.web.ts`). */
+export interface AppHost {
+  api: AppApi;
+  getState(): AppState;
+  subscribe(listener: () => void): () => void;
+  /** Shares that arrive while the screens show, for them to present over themselves. */
+  onShare(listener: (session: ShareSession) => void): () => void;
+  /** Lets the user pick files, which then arrive through `onShare`, bound for `folder`. */
+  importFiles(folder: string): Promise<void>;
+  /** A URI from which the image, video and PDF viewers can load a library file. */
+  fileUri(path: string): Promise<string>;
+  /** Hands a library file to the system's Share menu. */
+  shareFile(path: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
