@@ -8,6 +8,8 @@ export interface AppHost {
   subscribe(listener: () => void): () => void;
   /** Shares that arrive while the screens show, for them to present over themselves. */
   onShare(listener: (session: ShareSession) => void): () => void;
+  /** Only a browser can lose its host. This host is then of no more use. */
+  onDisconnect?(listener: (error: Error) => void): void;
   /** Lets the user pick files, which then arrive through `onShare`, bound for `folder`. */
   importFiles(folder: string): Promise<void>;
   /** A URI from which the image, video and PDF viewers can load a library file. */

@@ -1,0 +1,71 @@
+import type { BirpcReturn } from 'birpc';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SharedItem, ShareSession, SheetState } from '../../../core/capture/types';
+import { type HostFunctions, ROUTES } from '../web/protocol';
+import { hostUrl } from './hostUrl';
+import type { Offer, OfferedFile } from './offers';
+
+function kindOf({ type }: File) {
+  return type.startsWith('image/') ? 'image' : type.startsWith('video/') ? 'video' : 'file';
+}
+
+// Sheet actions never reject. The one thing that can fail here, the connection, has its own screen.
+const ignore = () => undefined;
+
+/** The page's side of share sessions, which run in Node. */
+export class RemoteShares {
+  private readonly files = new Map<string, OfferedFile>();
+  private readonly sheets = new Map<string, StoreApi<SheetState>>();
+
+  constructor(
+    private readonly host: Pick<
+      BirpcReturn<HostFunctions>,
+      'openShare' | 'saveShare' | 'retryShare' | 'closeShare'
+    >,
+  ) {}
+
+  async open(offers: Offer[], folder?: string): Promise<ShareSession> {
+    const id = crypto.randomUUID();
+    const items = offers.map((offer, index) => this.itemFor(offer, `upload:${id}/${index}`));
+    const sheet = createStore<SheetState>(() => ({
+      phase: 'receiving',
+      progress: { done: 0, total: items.length, itemFraction: null },
+    }));
+    this.sheets.set(id, sheet);
+    await this.host.openShare({ id, items, folder });
+    return {
+      getState: sheet.getState,
+      subscribe: sheet.subscribe,
+      save: (target) => this.host.saveShare(id, target).catch(ignore),
+      retry: () => this.host.retryShare(id).catch(ignore),
+      close: () => {
+        this.sheets.delete(id);
+        return this.host.closeShare(id).catch(ignore);
+      },
+    };
+  }
+
+  update(id: string, state: SheetState): void {
+    this.sheets.get(id)?.setState(state, true);
+  }
+
+  async send(uri: string, ticket: string): Promise<void> {
+    const offer = this.files.get(uri);
+    if (offer?.isFolder) throw new Error('A folder cannot be saved. Drop the files inside it.');
+    // The browser streams a File from disk.
+    const response =
+      offer &&
+      (await fetch(hostUrl(ROUTES.upload, { ticket }), { method: 'PUT', body: offer.file }).catch(
+        ignore,
+      ));
+    if (!response?.ok) throw new Error('The browser could not read this file');
+  }
+
+  private itemFor(offer: Offer, uri: string): SharedItem {
+    if (!('file' in offer)) return offer;
+    this.files.set(uri, offer);
+    const { name, type, size } = offer.file;
+    return { kind: kindOf(offer.file), uri, suggestedName: name, mimeType: type || null, size };
+  }
+}
