@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTask } from '../../hooks/useTask';
+import { common } from '../../styles/common';
+import { ActionButton, ButtonRow } from '../ActionButton';
+import { Label } from '../Label';
+import { FolderTree } from './FolderTree';
+import { NewFolderForm } from './NewFolderForm';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  folders: string[];
+  initialFolder: string;
+  confirmLabel: string;
+  isDisabled?(path: string): boolean;
+  canConfirm?(path: string): boolean;
+  /** Gives the new folder's path. `known` holds every folder on offer. */
+  createFolder(parent: string, name: string, known: string[]): Promise<string> | string;
+  onConfirm(path: string): Promise<void>;
+  onCancel(): void;
+}
+
+/** The folder tree with New folder, for the share sheet and the folder picker. */
+export function FolderChooser(props: Props) {
+  const { title, subtitle, folders, confirmLabel, canConfirm, onConfirm } = props;
+  const [chosen, setChosen] = useState(props.initialFolder);
+  const [created, setCreated] = useState<string[]>([]);
+  const [isNaming, setIsNaming] = useState(false);
+  const task = useTask();
+  const known = useMemo(() => [...folders, ...created], [folders, created]);
+
+  async function create(name: string) {
+    const path = await props.createFolder(chosen, name, known);
+    setCreated([...created, path]);
+    setChosen(path);
+    setIsNaming(false);
+  }
+
+  if (isNaming) {
+    return <NewFolderForm parent={chosen} onSubmit={create} onCancel={() => setIsNaming(false)} />;
+  }
+  return (
+    <>
+      <View style={[common.cardBody, styles.heading]}>
+        <Label variant="titleLarge" role="heading" numberOfLines={1} ellipsizeMode="middle">
+          {title}
+        </Label>
+        <Label tone={task.error ? 'error' : 'quietText'} numberOfLines={2}>
+          {task.error ?? subtitle}
+        </Label>
+      </View>
+      <FolderTree
+        folders={known}
+        chosen={chosen}
+        isDisabled={props.isDisabled}
+        onChoose={setChosen}
+      />
+      <ButtonRow>
+        <ActionButton
+          label="New folder"
+          disabled={task.isBusy}
+          onPress={() => setIsNaming(true)}
+          style={styles.apart}
+        />
+        <ActionButton label="Cancel" disabled={task.isBusy} onPress={props.onCancel} />
+        <ActionButton
+          label={confirmLabel}
+          emphasis="main"
+          disabled={canConfirm?.(chosen) === false}
+          isBusy={task.isBusy}
+          onPress={() => task.run(() => onConfirm(chosen))}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  apart: { marginEnd: 'auto' },
+});

@@ -1,0 +1,5 @@
+export const GUTTER = 16;
+export const TOUCH_TARGET = 44;
+/** From this width on, screens use columns and sheets become centred cards. */
+export const WIDE_WIDTH = 720;
+export const CARD_WIDTH = 480;
