@@ -1,0 +1,4 @@
+import { describeSocketsContract } from '../../../testing/socketsContract';
+import { createDesktopSockets } from '../sockets';
+
+describeSocketsContract('desktop', createDesktopSockets);
