@@ -1,0 +1,127 @@
+import type { ClockPort, Connection, ConnectionEvents } from '../ports';
+import { HttpError } from './errors';
+import { MAX_SILENCE_MS } from './limits';
+
+const PAUSE_AT_BYTES = 512 * 1024;
+// A tiny chunk costs far more memory than its bytes.
+const MIN_CHUNK_COST = 1024;
+// Closing on a peer that is still sending resets the connection, and it may lose the response.
+const LINGER_MS = 5000;
+
+const costOf = (chunk: Uint8Array) => Math.max(chunk.length, MIN_CHUNK_COST);
+
+/** One connection as bytes to pull and push, with backpressure and the limit on silence. */
+export class Wire implements ConnectionEvents {
+  isClosed = false;
+  private queue: Uint8Array[] = [];
+  private queuedCost = 0;
+  private isPaused = false;
+  private isInputOver = false;
+  private hasTimedOut = false;
+  private wakeReader: (() => void) | null = null;
+  /** Null while the peer is waiting for us, which is no silence of its own. */
+  private waitingSinceMs: number | null = null;
+  private cancelTimer: () => void;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly clock: ClockPort,
+    private readonly onGone: () => void,
+  ) {
+    this.cancelTimer = clock.after(MAX_SILENCE_MS, () => this.checkSilence());
+  }
+
+  onData(bytes: Uint8Array): void {
+    if (this.isInputOver || bytes.length === 0) return;
+    this.queue.push(bytes);
+    this.queuedCost += costOf(bytes);
+    if (this.queuedCost >= PAUSE_AT_BYTES) this.setPaused(true);
+    this.wakeReader?.();
+  }
+
+  onEnd(): void {
+    this.isInputOver = true;
+    this.wakeReader?.();
+  }
+
+  onClose(): void {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    this.cancelTimer();
+    this.onEnd();
+    this.onGone();
+  }
+
+  /** The next bytes, or null once the peer has finished. */
+  async read(): Promise<Uint8Array | null> {
+    if (this.queue.length === 0 && !this.isInputOver) {
+      this.setPaused(false);
+      this.waitingSinceMs = this.clock.now();
+      await new Promise<void>((resolve) => (this.wakeReader = resolve));
+      this.wakeReader = this.waitingSinceMs = null;
+    }
+    if (this.hasTimedOut) throw new HttpError(408, 'The client was silent for too long');
+    const chunk = this.queue.shift();
+    if (!chunk) return null;
+    this.queuedCost -= costOf(chunk);
+    if (this.queuedCost < PAUSE_AT_BYTES / 2) this.setPaused(false);
+    return chunk;
+  }
+
+  /** Puts back what follows the first `used` bytes of the chunk last read. */
+  putBack(chunk: Uint8Array, used: number): void {
+    if (used >= chunk.length) return;
+    const rest = chunk.subarray(used);
+    this.queue.unshift(rest);
+    this.queuedCost += costOf(rest);
+  }
+
+  async write(...parts: Uint8Array[]): Promise<void> {
+    if (this.isClosed) return;
+    this.waitingSinceMs = this.clock.now();
+    await this.connection.write(...parts);
+    this.waitingSinceMs = null;
+  }
+
+  /** Closes once the output is sent, throwing away whatever still arrives. */
+  end(): void {
+    if (this.isClosed) return;
+    this.dropInput();
+    this.setPaused(false);
+    this.cancelTimer();
+    this.cancelTimer = this.clock.after(LINGER_MS, () => this.destroy());
+    this.connection.end();
+  }
+
+  destroy(): void {
+    this.dropInput();
+    if (!this.isClosed) this.connection.destroy();
+    this.onClose();
+  }
+
+  private dropInput(): void {
+    this.queue = [];
+    this.queuedCost = 0;
+    this.onEnd();
+  }
+
+  private setPaused(isPaused: boolean): void {
+    if (isPaused === this.isPaused || this.isClosed) return;
+    this.isPaused = isPaused;
+    if (isPaused) this.connection.pause();
+    else this.connection.resume();
+  }
+
+  // One timer that re-arms itself, because setting one for every chunk is costly on a phone.
+  private checkSilence(): void {
+    const silentMs = this.waitingSinceMs === null ? 0 : this.clock.now() - this.waitingSinceMs;
+    const isOverdue = silentMs >= MAX_SILENCE_MS;
+    if (isOverdue && !this.wakeReader) return this.destroy();
+    const delayMs = isOverdue ? MAX_SILENCE_MS : MAX_SILENCE_MS - Math.max(silentMs, 0);
+    this.cancelTimer = this.clock.after(delayMs, () => this.checkSilence());
+    if (isOverdue) {
+      this.hasTimedOut = true;
+      this.dropInput();
+    }
+  }
+}

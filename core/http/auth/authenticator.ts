@@ -1,0 +1,67 @@
+import type { RandomPort } from '../../ports';
+import { asBuffer, asHeaderText } from '../bytes';
+import { refusal } from '../errors';
+import type { HttpResponse, RequestHead } from '../types';
+import { digestOf, verifyDigest } from './digest';
+import { Nonces } from './Nonces';
+import { isSameSecret } from './sameSecret';
+
+const REALM = 'Share Capture';
+const AUTHORIZATION = /^(basic|digest) +(.*)/i;
+
+export interface Credentials {
+  user: string;
+  password: string;
+}
+
+export interface Grant {
+  /** False once the credentials that earned it have changed. */
+  isValid(): boolean;
+}
+
+/** Gives a grant, or the 401 to send. */
+export type Authenticator = (request: RequestHead) => Grant | HttpResponse;
+
+/** What each scheme is compared with, worked out once for each password. */
+function secretsOf(getCredentials: () => Credentials) {
+  const { user, password } = getCredentials();
+  return {
+    basic: btoa(asHeaderText(`${user}:${password}`)),
+    digest: digestOf(asHeaderText(user), REALM, asHeaderText(password)),
+    isValid() {
+      const current = getCredentials();
+      return current.user === user && current.password === password;
+    },
+  };
+}
+
+export function createAuthenticator(
+  getCredentials: () => Credentials,
+  random: RandomPort,
+): Authenticator {
+  const nonces = new Nonces(asBuffer(random.bytes(16)).toString('hex'));
+  let secrets = secretsOf(getCredentials);
+
+  function challenge(isStale: boolean): HttpResponse {
+    const digest = `Digest realm="${REALM}", qop="auth", algorithm=MD5, nonce="${nonces.issue()}"`;
+    return refusal(401, 'Enter the user name and password shown on the Server tab', {
+      // Two lines, Digest first: Explorer fails on one combined line.
+      'WWW-Authenticate': [
+        isStale ? `${digest}, stale=true` : digest,
+        `Basic realm="${REALM}", charset="UTF-8"`,
+      ],
+    });
+  }
+
+  return (request) => {
+    if (!secrets.isValid()) secrets = secretsOf(getCredentials);
+    const [, scheme, answer] = AUTHORIZATION.exec(request.headers.get('authorization') ?? '') ?? [];
+    if (!scheme || !answer) return challenge(false);
+    if (scheme.toLowerCase() === 'basic') {
+      return isSameSecret(answer, secrets.basic) ? secrets : challenge(false);
+    }
+    const proof = verifyDigest(answer, request, secrets.digest);
+    if (!proof) return challenge(false);
+    return nonces.spend(proof.nonce, proof.count) ? secrets : challenge(true);
+  };
+}

@@ -1,0 +1,85 @@
+import type { Connection, ConnectionEvents } from '../ports';
+import type { Authenticator, Grant } from './auth/authenticator';
+import { whileGranted } from './auth/whileGranted';
+import { refusal } from './errors';
+import { MAX_CONNECTIONS } from './limits';
+import { serveRequests, type Service } from './serveRequests';
+import type { HttpRequest, HttpResponse } from './types';
+import { Wire } from './Wire';
+import { writeResponse } from './writeResponse';
+
+export interface HttpServer {
+  accept(connection: Connection): ConnectionEvents;
+  /** Cuts every connection at once, and resolves when their handlers have cleaned up. */
+  close(): Promise<void>;
+}
+
+interface Client {
+  address: string;
+  wire: Wire;
+  /** From the last request that authenticated. */
+  grant: Grant | null;
+}
+
+const TOO_MANY = refusal(503, 'Too many connections', { 'Retry-After': '1' });
+
+/** The oldest stranger of the address that has the most, so that a flood pushes out only itself. */
+function strangerToDrop(clients: Iterable<Client>): Client | undefined {
+  const byAddress = new Map<string, Client[]>();
+  let crowd: Client[] = [];
+  for (const client of clients) {
+    if (client.grant?.isValid()) continue;
+    const group = byAddress.get(client.address) ?? [];
+    group.push(client);
+    byAddress.set(client.address, group);
+    if (group.length > crowd.length) crowd = group;
+  }
+  return crowd[0];
+}
+
+/** Serves authenticated requests on a bounded number of connections. */
+export function createHttpServer(service: Service, authenticate: Authenticator): HttpServer {
+  const clients = new Set<Client>();
+  const wires = new Set<Wire>();
+  const running = new Set<Promise<void>>();
+
+  async function handle(client: Client, request: HttpRequest): Promise<HttpResponse> {
+    const verdict = authenticate(request);
+    if ('status' in verdict) return verdict;
+    client.grant = verdict;
+    return whileGranted(verdict, request, service.handle);
+  }
+
+  function serve(client: Client): void {
+    clients.add(client);
+    const serving = serveRequests(client.wire, {
+      ...service,
+      handle: (request) => handle(client, request),
+    }).then(() => void running.delete(serving));
+    running.add(serving);
+  }
+
+  async function turnAway(wire: Wire): Promise<void> {
+    await writeResponse(wire, TOO_MANY, { nowMs: service.clock.now(), isLast: true });
+    wire.end();
+  }
+
+  return {
+    accept(connection) {
+      const wire = new Wire(connection, service.clock, () => {
+        wires.delete(wire);
+        clients.delete(client);
+      });
+      const client: Client = { address: connection.remoteAddress, wire, grant: null };
+      wires.add(wire);
+      if (clients.size >= MAX_CONNECTIONS) strangerToDrop(clients)?.wire.destroy();
+      if (clients.size < MAX_CONNECTIONS) serve(client);
+      else void turnAway(wire);
+      return wire;
+    },
+    async close() {
+      wires.forEach((wire) => wire.destroy());
+      await Promise.all(running);
+    },
+  };
+}

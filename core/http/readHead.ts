@@ -1,0 +1,79 @@
+import { HTTPParser, type OnHeadersCompleteParser } from 'http-parser-js';
+
+import { asBuffer } from './bytes';
+import { HttpError } from './errors';
+import { MAX_HEAD_BYTES } from './limits';
+import type { RequestHead } from './types';
+import type { Wire } from './Wire';
+
+export interface ParsedHead extends RequestHead {
+  isHttp10: boolean;
+  wantsKeepAlive: boolean;
+}
+
+type HeadInfo = Parameters<OnHeadersCompleteParser>[0];
+
+const STOP_AFTER_HEAD = 2;
+const FIELD_LINE = /^[\w!#$%&'*+.^`|~-]+:[^\0]*$/;
+const REQUEST_START = /[A-Z\r\n]/;
+
+// The default, ASCII, drops each byte's top bit, which would turn 0xAF into "/".
+HTTPParser.encoding = 'latin1';
+
+const malformed = () => new HttpError(400, 'The request is not valid HTTP/1.1');
+
+/** The library skips a malformed or folded line, and so could miss a Content-Length. */
+function parseFieldStrictly(line: string, fields: string[]): void {
+  if (!FIELD_LINE.test(line)) throw malformed();
+  HTTPParser.prototype.parseHeader(line, fields);
+}
+
+function headOf(info: HeadInfo): ParsedHead {
+  const headers = new Map<string, string>();
+  for (let index = 0; index < info.headers.length; index += 2) {
+    const name = (info.headers[index] ?? '').toLowerCase();
+    const value = info.headers[index + 1] ?? '';
+    const earlier = headers.get(name);
+    headers.set(name, earlier === undefined ? value : `${earlier}, ${value}`);
+  }
+  const isHttp10 = info.versionMinor === 0;
+  const host = headers.get('host');
+  const hasOneHost = host === undefined ? isHttp10 : !host.includes(',');
+  if (info.versionMajor !== 1 || !hasOneHost) throw malformed();
+  return {
+    method: String(info.method),
+    target: info.url,
+    headers,
+    isHttp10,
+    wantsKeepAlive: info.shouldKeepAlive && !isHttp10,
+  };
+}
+
+/** The next request's head, or null when the peer leaves or falls silent without starting one. */
+export async function readHead(wire: Wire): Promise<ParsedHead | null> {
+  let chunk = await wire.read().catch(() => null);
+  if (!chunk) return null;
+  // A TLS handshake, from someone who typed https, may never send the end of a line.
+  if (!REQUEST_START.test(String.fromCharCode(chunk[0] ?? 0))) throw malformed();
+
+  const parser = new HTTPParser(HTTPParser.REQUEST);
+  let info: HeadInfo | undefined;
+  parser.parseHeader = parseFieldStrictly;
+  // Through this setter the parser gives the method by name, and accepts any.
+  parser.onHeadersComplete = (parsed) => {
+    info = parsed;
+    return STOP_AFTER_HEAD;
+  };
+
+  for (let room = MAX_HEAD_BYTES; chunk; chunk = await wire.read()) {
+    const used = parser.execute(asBuffer(chunk), 0, Math.min(chunk.length, room));
+    if (typeof used !== 'number') throw malformed();
+    if (info) {
+      wire.putBack(chunk, used);
+      return headOf(info);
+    }
+    room -= used;
+    if (room === 0) throw new HttpError(431, 'The request head is larger than 64 KB');
+  }
+  return null;
+}
