@@ -1,0 +1,87 @@
+import { utf8 } from '../../http/bytes';
+import { HttpError } from '../../http/errors';
+import type { Properties } from '../../library/types';
+import { requirePrecondition } from '../conditions';
+import { existingEntry } from '../entries';
+import type { Exchange, MethodHandler } from '../exchange';
+import { propertyKey } from '../properties';
+import { hrefOf } from '../urls';
+import { childElements, DAV, davChild, type XmlElement } from '../xml/element';
+import { propstat, responseXml } from '../xml/multistatus';
+import { readXml } from '../xml/readXml';
+import { documentXml, elementXml, emptyElementXml, xmlResponse } from '../xml/writeXml';
+
+const MAX_PROPERTIES = 128;
+const MAX_PROPERTY_BYTES = 64 * 1024;
+const WINDOWS = 'urn:schemas-microsoft-com:';
+
+interface Change {
+  property: XmlElement;
+  isRemoval: boolean;
+}
+
+class NoRoomError extends Error {}
+
+const isProtected = ({ property }: Change) => property.namespace === DAV;
+
+/** Explorer sets these on every file that it copies, and only needs to hear that it worked. */
+const isWindowsOwn = ({ property }: Change) =>
+  property.namespace === WINDOWS && property.name.startsWith('Win32');
+
+function changesIn(update: XmlElement | null): Change[] {
+  const changes = childElements(update ?? undefined)
+    .filter(({ namespace, name }) => namespace === DAV && (name === 'set' || name === 'remove'))
+    .flatMap((step) =>
+      childElements(davChild(step, 'prop')).map((property) => ({
+        property,
+        isRemoval: step.name === 'remove',
+      })),
+    );
+  if (changes.length === 0) throw new HttpError(400, 'The body names no property to set or remove');
+  return changes;
+}
+
+function applyChanges(current: Properties, changes: Change[]): Properties {
+  const last = new Map(changes.map((change) => [propertyKey(change.property), change]));
+  const next = new Map(Object.entries(current).filter(([key]) => !last.has(key)));
+  let room = MAX_PROPERTY_BYTES - utf8([...next.values()].join('')).length;
+  for (const [key, { property, isRemoval }] of last) {
+    if (isRemoval) continue;
+    const xml = elementXml(property);
+    room -= utf8(xml).length;
+    if (room < 0 || next.size >= MAX_PROPERTIES) throw new NoRoomError();
+    next.set(key, xml);
+  }
+  return Object.fromEntries(next);
+}
+
+/** Makes all the changes or none (RFC 4918 section 9.2), and gives each one's status. */
+async function store({ library, path }: Exchange, changes: Change[]): Promise<number[]> {
+  if (changes.some(isProtected)) return changes.map((change) => (isProtected(change) ? 403 : 424));
+  const stored = changes.filter((change) => !isWindowsOwn(change));
+  try {
+    if (stored.length > 0) {
+      await library.updateProperties(path, (current) => applyChanges(current, stored));
+    }
+    return changes.map(() => 200);
+  } catch (error) {
+    if (!(error instanceof NoRoomError)) throw error;
+    return changes.map(({ isRemoval }) => (isRemoval ? 424 : 507));
+  }
+}
+
+export const proppatch: MethodHandler = async (exchange) => {
+  const changes = changesIn(await readXml(exchange.request.body, 'propertyupdate'));
+  const entry = await existingEntry(exchange);
+  await requirePrecondition(exchange, entry);
+
+  const statuses = await store(exchange, changes);
+  const propstats = [...new Set(statuses)].map((status) => {
+    const names = changes
+      .filter((_, index) => statuses[index] === status)
+      .map(({ property }) => emptyElementXml(property));
+    return propstat(status)([...new Set(names)].join(''));
+  });
+  const response = responseXml(hrefOf(exchange.path, entry.isFolder), propstats.join(''));
+  return xmlResponse(207, documentXml('multistatus', response));
+};

@@ -1,0 +1,33 @@
+import { HttpError } from '../../http/errors';
+import { splitTarget } from '../../http/target';
+import type { ResponseHeaders } from '../../http/types';
+import type { UploadRequest } from '../../library/types';
+import { preconditionOf } from '../conditions';
+import { etagOf } from '../entries';
+import type { MethodHandler } from '../exchange';
+import { lockTokenIn, parseIfHeader } from '../ifHeader';
+import { expectedSizeOf, receiveFile } from '../receiveFile';
+import { hrefOf } from '../urls';
+
+export const put: MethodHandler = async (exchange) => {
+  const { request, path, library, policy } = exchange;
+  const { headers } = request;
+  // Storing a part as if it were the whole would lose the rest (RFC 9110 section 14.5).
+  if (headers.has('content-range')) throw new HttpError(400, 'PUT does not take Content-Range');
+  if (splitTarget(request.target).encodedPath.endsWith('/')) {
+    throw new HttpError(405, 'The path of a file cannot end with "/"');
+  }
+  const upload: UploadRequest = {
+    path,
+    policy,
+    isEditorSave: headers.has('if-match') || !!lockTokenIn(parseIfHeader(headers.get('if'))),
+    precondition: await preconditionOf(exchange),
+  };
+  await library.checkUpload(upload, expectedSizeOf(request));
+
+  const { outcome, entry } = await receiveFile(exchange, (file) => library.upload(file, upload));
+  const status = outcome === 'replaced' || outcome === 'unchanged' ? 204 : 201;
+  const answer: ResponseHeaders =
+    outcome === 'renamed' ? { Location: hrefOf(entry.path, false) } : { ETag: etagOf(entry) };
+  return { status, headers: answer };
+};

@@ -1,0 +1,123 @@
+import { Mutex } from 'async-mutex';
+
+import { hasCode, messageOf } from '../errors';
+import type { LifecycleEvent, WifiAddress } from '../ports';
+import * as messages from './messages';
+import { createRequestLog } from './requestLog';
+import { Run } from './Run';
+import type { ServerOptions, ServerState, WebDavServer } from './types';
+
+type Ending = Pick<ServerState, 'status' | 'reason' | 'isPermissionDenied'>;
+
+const stopped = (reason: string | null): Ending => ({
+  status: 'stopped',
+  reason,
+  isPermissionDenied: false,
+});
+
+function failed(error: unknown): Ending {
+  const isPermissionDenied = hasCode(error, 'permission-denied');
+  let reason = `The server could not run: ${messageOf(error)}`;
+  if (isPermissionDenied) reason = messages.PERMISSION_DENIED;
+  if (hasCode(error, 'port-in-use')) reason = messages.PORT_IN_USE;
+  return { status: 'error', reason, isPermissionDenied };
+}
+
+export function createWebDavServer(options: ServerOptions): WebDavServer {
+  const { network, lifecycle, clock } = options.ports;
+  // Starts, stops and system events take turns, in the order in which they came.
+  const turns = new Mutex();
+  let state: ServerState = { ...stopped(null), hasWifi: false, url: null, recentRequests: [] };
+  let run: Run | null = null;
+  let cleanUp: Promise<unknown> = Promise.resolve();
+  let maySuspend = false;
+  let isDisposed = false;
+
+  function update(changes: Partial<ServerState>) {
+    const keys = Object.keys(changes) as (keyof ServerState)[];
+    if (keys.every((key) => changes[key] === state[key])) return;
+    state = { ...state, ...changes };
+    options.onChange(state);
+  }
+
+  const log = createRequestLog(clock, (recentRequests) => update({ recentRequests }));
+
+  async function end(ending: Ending) {
+    const ended = run;
+    run = null;
+    if (ended) {
+      await ended.stopListening();
+      // Not awaited here, so that a long copy does not hold up the next start.
+      cleanUp = Promise.all([cleanUp, ended.closeConnections().then(log.flush)]);
+      lifecycle.setServing(false);
+    }
+    update({ ...ending, url: null });
+  }
+
+  function inTurn(step: () => Promise<void>): Promise<void> {
+    return turns.runExclusive(() => step().catch((error: unknown) => end(failed(error))));
+  }
+
+  async function followWifi(wifi: WifiAddress | null) {
+    const isReasonOver = wifi && state.reason === messages.NO_WIFI;
+    update({ hasWifi: wifi !== null, reason: isReasonOver ? null : state.reason });
+    if (!run) return;
+    if (wifi?.ip === run.wifi.ip) run.wifi = wifi;
+    else await end(stopped(wifi ? messages.ADDRESS_CHANGED : messages.WIFI_LOST));
+  }
+
+  async function begin() {
+    if (run || isDisposed) return;
+    update({ status: 'starting', reason: null, isPermissionDenied: false });
+    const wifi = await network.wifi();
+    await followWifi(wifi);
+    if (!wifi) return end(stopped(messages.NO_WIFI));
+    const started: Run = new Run(options, wifi, log, (error) => {
+      void inTurn(async () => (run === started ? end(failed(error)) : undefined));
+    });
+    run = started;
+    await started.listen();
+    lifecycle.setServing(true);
+    update({ status: 'running', url: started.url });
+  }
+
+  /** Suspension can kill a listener or change the network without a word, so neither is trusted. */
+  async function wake() {
+    const isInDoubt = maySuspend;
+    maySuspend = false;
+    if (run && isInDoubt) update({ status: 'starting' });
+    await followWifi(await network.wifi());
+    if (!run || !isInDoubt) return;
+    await run.listen();
+    update({ status: 'running' });
+  }
+
+  async function followLifecycle(event: LifecycleEvent) {
+    if (event === 'foreground') await wake();
+    else if (event === 'background') maySuspend = true;
+    else if (run) await end(stopped(messages.BACKGROUND_ENDED));
+  }
+
+  const unsubscribers = [
+    network.onChange((wifi) => void inTurn(() => followWifi(wifi))),
+    lifecycle.onChange((event) => void inTurn(() => followLifecycle(event))),
+  ];
+  void inTurn(async () => followWifi(await network.wifi()));
+
+  async function stop(reason?: string) {
+    // A reason explains a stop, so it is not shown for a server that was not running.
+    await inTurn(() => end(stopped(run ? (reason ?? null) : null)));
+    await cleanUp;
+  }
+
+  return {
+    getState: () => state,
+    start: () => inTurn(begin),
+    stop,
+    dispose() {
+      isDisposed = true;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      return stop();
+    },
+  };
+}
