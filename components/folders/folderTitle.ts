@@ -1,5 +1,5 @@
 import { nameOf, ROOT } from '../../core/library/paths';
 
 export function folderTitle(path: string): string {
-  return path === ROOT ? 'Files' : nameOf(path);
+  return path === ROOT ? 'All files' : nameOf(path);
 }

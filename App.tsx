@@ -1,0 +1,28 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Connected } from './components/Connected';
+import { FailureReport } from './components/FailureReport';
+import { IncomingShares } from './components/IncomingShares';
+import { ThemeProvider } from './components/ThemeProvider';
+import { Navigation } from './navigation';
+import { connect } from './platform/connect';
+
+void preventAutoHideAsync();
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <Connected connect={connect}>
+          <IncomingShares>
+            <Navigation />
+          </IncomingShares>
+          <FailureReport />
+        </Connected>
+        <StatusBar />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

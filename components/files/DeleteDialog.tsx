@@ -1,0 +1,54 @@
+import { useCallback } from 'react';
+
+import { ROOT } from '../../core/library/paths';
+import type { Entry } from '../../core/library/types';
+import { useLibraryQuery } from '../../hooks/useLibraryQuery';
+import type { AppHost } from '../../platform/types';
+import { useHost } from '../../stores/connection';
+import { reportOutcome } from '../../stores/feedback';
+import { endSelection } from '../../stores/selection';
+import { countOf } from '../countOf';
+import { ConfirmDialog } from '../dialogs';
+
+interface Props {
+  entries: Entry[];
+  onClose(): void;
+}
+
+export function DeleteDialog({ entries, onClose }: Props) {
+  const { api } = useHost();
+  const countInside = useCallback(
+    async (host: AppHost) => {
+      const folders = entries.filter(({ isFolder }) => isFolder);
+      const counts = await Promise.all(folders.map(({ path }) => host.api.countItems(path)));
+      return counts.reduce((sum, count) => sum + count, 0);
+    },
+    [entries],
+  );
+  const { data: inside, error } = useLibraryQuery(countInside, ROOT);
+
+  async function remove() {
+    const failures = await api.remove(entries.map(({ path }) => path));
+    endSelection();
+    reportOutcome({ verb: 'deleted', total: entries.length, failures });
+  }
+
+  const only = entries.length === 1 ? entries[0] : undefined;
+  const contents = entries.some(({ isFolder }) => isFolder)
+    ? inside === undefined
+      ? (error ?? 'Counting…')
+      : `${only ? 'This folder holds' : 'The folders among them hold'} ${countOf(inside, 'item')}.`
+    : '';
+  return (
+    <ConfirmDialog
+      title={only ? `Delete “${only.name}”?` : `Delete ${countOf(entries.length, 'item')}?`}
+      message={`${contents} Deletion is permanent.`.trim()}
+      confirmLabel="Delete"
+      isDestructive
+      // Nobody should agree before the count is there to read.
+      isDisabled={contents !== '' && inside === undefined && error === undefined}
+      onConfirm={remove}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+
+import { BRAND } from '../../constants/palette';
+import type { Entry } from '../../core/library/types';
+import type { QueryResult } from '../../hooks/useLibraryQuery';
+import { useRowLayout } from '../../hooks/useRowLayout';
+import { useHost } from '../../stores/connection';
+import { attempt } from '../../stores/feedback';
+import { Pending, Placeholder } from '../Placeholder';
+import { type EntryHandlers, EntryRow } from './EntryRow';
+
+const EMPTY = 'Nothing here yet. Share something to the app from any other app.';
+
+interface Props extends EntryHandlers {
+  listing: QueryResult<Entry[]>;
+}
+
+export function EntryList({ listing, ...handlers }: Props) {
+  const { api } = useHost();
+  const { height, getItemLayout } = useRowLayout(44, 20);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh() {
+    setIsRefreshing(true);
+    attempt(
+      api.refresh().finally(() => {
+        listing.reload();
+        setIsRefreshing(false);
+      }),
+    );
+  }
+
+  return (
+    <FlatList
+      testID="entries"
+      data={listing.data}
+      keyExtractor={({ path }) => path}
+      renderItem={({ item }) => <EntryRow {...handlers} entry={item} height={height} />}
+      getItemLayout={getItemLayout}
+      initialNumToRender={14}
+      // The screen in view, and one more on each side.
+      windowSize={3}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          colors={[BRAND]}
+          tintColor={BRAND}
+        />
+      }
+      ListEmptyComponent={
+        listing.data ? (
+          <Placeholder icon="tray-arrow-down" message={EMPTY} />
+        ) : (
+          <Pending query={listing} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the "+" button.
+  content: { flexGrow: 1, paddingBottom: 88 },
+});

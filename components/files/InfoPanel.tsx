@@ -1,0 +1,63 @@
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { EntryDetails } from '../../core/app/types';
+import { type Query, useLibraryQuery } from '../../hooks/useLibraryQuery';
+import { common } from '../../styles/common';
+import { countOf } from '../countOf';
+import { formatDate, formatSize } from '../format';
+import { Label } from '../Label';
+import { Loading } from '../Placeholder';
+
+const CHECKSUM_LENGTH = 12;
+
+type Facts = EntryDetails & { itemCount: number | null };
+
+const readFacts: Query<Facts> = async ({ api }, path) => {
+  const details = await api.describe(path);
+  return { ...details, itemCount: details.isFolder ? await api.countItems(path) : null };
+};
+
+function Fact({ name, value, isCode }: { name: string; value?: string; isCode?: boolean }) {
+  if (value === undefined) return null;
+  return (
+    <View accessible style={styles.fact}>
+      <Label tone="quietText" style={styles.name}>
+        {name}
+      </Label>
+      <Label selectable style={[common.fill, isCode && common.mono]}>
+        {value}
+      </Label>
+    </View>
+  );
+}
+
+export function InfoPanel({ path, style }: { path: string; style?: ViewStyle }) {
+  const { data: facts, error } = useLibraryQuery(readFacts, path);
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={style}>
+      {error !== undefined && <Label tone="error">{error}</Label>}
+      {!facts && error === undefined && <Loading />}
+      {facts && (
+        <>
+          <Fact
+            name="Size"
+            value={
+              facts.itemCount === null ? formatSize(facts.size) : countOf(facts.itemCount, 'item')
+            }
+          />
+          <Fact name="Type" value={facts.isFolder ? 'Folder' : facts.mimeType} />
+          <Fact name="Created" value={formatDate(facts.createdMs)} />
+          <Fact name="SHA-256" value={facts.sha256?.slice(0, CHECKSUM_LENGTH)} isCode />
+          <Fact name="Path" value={facts.path} />
+          <Fact name="Original" value={facts.aliasOf} />
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0 },
+  fact: { flexDirection: 'row', gap: 12, paddingVertical: 5 },
+  name: { minWidth: 72 },
+});

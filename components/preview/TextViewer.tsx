@@ -1,0 +1,44 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { GUTTER } from '../../constants/layout';
+import { type Query, useLibraryQuery } from '../../hooks/useLibraryQuery';
+import { Label } from '../Label';
+import { Pending, Placeholder } from '../Placeholder';
+import { textBlocks } from './textBlocks';
+
+const readBlocks: Query<{ blocks: string[]; isTruncated: boolean }> = async ({ api }, path) => {
+  const { text, isTruncated } = await api.readText(path);
+  return { blocks: textBlocks(text), isTruncated };
+};
+
+export function TextViewer({ path }: { path: string }) {
+  const query = useLibraryQuery(readBlocks, path);
+  if (!query.data) return <Pending query={query} />;
+  return (
+    <FlatList
+      data={query.data.blocks}
+      keyExtractor={(_, index) => String(index)}
+      initialNumToRender={3}
+      contentContainerStyle={styles.page}
+      renderItem={({ item }) => (
+        <Label variant="bodyLarge" selectable style={styles.text}>
+          {item}
+        </Label>
+      )}
+      ListEmptyComponent={<Placeholder icon="text-box-outline" message="This file is empty." />}
+      ListHeaderComponent={
+        query.data.isTruncated ? (
+          <Label variant="labelLarge" tone="brandText" style={styles.note}>
+            This file is long, so only its beginning is shown.
+          </Label>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: GUTTER },
+  text: { textAlign: 'auto', writingDirection: 'auto' },
+  note: { marginBottom: GUTTER },
+});

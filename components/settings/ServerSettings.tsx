@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { portProblem } from '../../core/app/settingsRules';
+import { useAppState, useHost } from '../../stores/connection';
+import { announce } from '../../stores/feedback';
+import { ConfirmDialog, DialogFrame } from '../dialogs';
+import { PromptForm } from '../PromptForm';
+import { Row, Section } from '../rows';
+
+// `Number` alone would also take "0x1F90" and "8e3".
+const portFrom = (text: string) => (/^\d+$/.test(text) ? Number(text) : NaN);
+
+export function ServerSettings() {
+  const { api } = useHost();
+  const port = String(useAppState(({ settings }) => settings.serverPort));
+  const [dialog, setDialog] = useState<'port' | 'password' | null>(null);
+  const close = () => setDialog(null);
+
+  return (
+    <Section title="Server">
+      <Row icon="lan" title="Server port" detail={port} onPress={() => setDialog('port')} />
+      <Row icon="key-outline" title="Regenerate password" onPress={() => setDialog('password')} />
+      {dialog === 'port' && (
+        <DialogFrame isForm onClose={close}>
+          <PromptForm
+            title="Server port"
+            label="Port"
+            confirmLabel="Save"
+            keyboardType="number-pad"
+            initialText={port}
+            problemOf={(text) => portProblem(portFrom(text))}
+            onSubmit={(text) => api.updateSettings({ serverPort: portFrom(text) }).then(close)}
+            onCancel={close}
+          />
+        </DialogFrame>
+      )}
+      {dialog === 'password' && (
+        <ConfirmDialog
+          title="Regenerate password?"
+          message="The old password stops working at once, so each computer has to sign in again."
+          confirmLabel="Regenerate"
+          onConfirm={async () => {
+            await api.regeneratePassword();
+            announce('The new password is on the Server tab');
+          }}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { useMemo } from 'react';
+
+import { ActionButton, ButtonRow } from '../components/ActionButton';
+import { countOf } from '../components/countOf';
+import { ENTRY_ACTIONS } from '../components/files/entryActions';
+import { FolderChooser } from '../components/folders/FolderChooser';
+import { Pending } from '../components/Placeholder';
+import { SheetCard } from '../components/SheetCard';
+import { lineageOf, nameOf, ROOT } from '../core/library/paths';
+import { type Query, useLibraryQuery } from '../hooks/useLibraryQuery';
+import type { PickerPurpose, RootParams } from '../navigation/types';
+import { useAppState, useHost } from '../stores/connection';
+import { reportOutcome } from '../stores/feedback';
+import { endSelection } from '../stores/selection';
+
+interface PickerProps {
+  folders: string[];
+  createFolder(parent: string, name: string): Promise<string>;
+  onCancel(): void;
+}
+
+const listFolders: Query<string[]> = ({ api }) => api.listFolders();
+
+function DefaultFolderPicker({ folders, ...shared }: PickerProps) {
+  const { api } = useHost();
+  const current = useAppState(({ settings }) => settings.defaultFolderPath);
+  // The default folder does not exist until something is saved there.
+  const offered = useMemo(() => [...folders, current], [folders, current]);
+  return (
+    <FolderChooser
+      {...shared}
+      title="Default folder"
+      subtitle="Silent mode saves here, and the share sheet starts here"
+      folders={offered}
+      initialFolder={current}
+      confirmLabel="Choose"
+      onConfirm={(defaultFolderPath) =>
+        api.updateSettings({ defaultFolderPath }).then(shared.onCancel)
+      }
+    />
+  );
+}
+
+function DestinationPicker(props: PickerProps & Exclude<PickerPurpose, { purpose: 'default' }>) {
+  const { purpose, paths, from, ...shared } = props;
+  const { api } = useHost();
+  const sources = useMemo(() => new Set(paths), [paths]);
+  const { label } = ENTRY_ACTIONS[purpose];
+  const only = paths.length === 1 ? paths[0] : undefined;
+
+  async function transfer(folder: string) {
+    const failures = await api[purpose](paths, folder);
+    endSelection();
+    shared.onCancel();
+    const verb = purpose === 'move' ? 'moved' : 'copied';
+    reportOutcome({ verb, total: paths.length, failures, folder });
+  }
+
+  return (
+    <FolderChooser
+      {...shared}
+      title={`${label} to`}
+      subtitle={only ? nameOf(only) : countOf(paths.length, 'item')}
+      initialFolder={from}
+      confirmLabel={label}
+      isDisabled={(folder) => lineageOf(folder).some((above) => sources.has(above))}
+      canConfirm={(folder) => purpose === 'copy' || folder !== from}
+      onConfirm={transfer}
+    />
+  );
+}
+
+export function FolderPickerScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<RootParams, 'FolderPicker'>) {
+  const { api } = useHost();
+  const query = useLibraryQuery(listFolders, ROOT);
+  // A long copy may finish after the back button has already closed the picker.
+  const close = () => navigation.isFocused() && navigation.goBack();
+  const shared = {
+    createFolder: (parent: string, name: string) => api.createFolder(parent, name),
+    onCancel: () => void close(),
+  };
+
+  return (
+    <SheetCard onBack={close}>
+      {!query.data ? (
+        <>
+          <Pending query={query} />
+          <ButtonRow>
+            <ActionButton label="Cancel" onPress={close} />
+          </ButtonRow>
+        </>
+      ) : params.purpose === 'default' ? (
+        <DefaultFolderPicker {...shared} folders={query.data} />
+      ) : (
+        <DestinationPicker {...shared} {...params} folders={query.data} />
+      )}
+    </SheetCard>
+  );
+}
