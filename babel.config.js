@@ -1,4 +1,5 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Paper's plugin imports each component alone, which keeps the share extension's bundle small.
+  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
 };

@@ -15,6 +15,8 @@ export interface SharedFile {
 export interface SharedText {
   kind: 'url' | 'text';
   text: string;
+  /** Without one, the name comes from the link's host or the start of the text. */
+  suggestedName?: string | null;
 }
 
 export type SharedItem = SharedFile | SharedText;
@@ -25,9 +27,10 @@ export interface Share {
   items: SharedItem[];
   /**
    * Copies one item, file to file, to a new path; also the `file:` URL of a `url` item. Rejects with
-   * the reason when it is unreadable or lies in this app's private storage.
+   * the reason when it is unreadable or lies in this app's private storage. iOS tells a
+   * photo's name only at this point, so a string result replaces the suggested name.
    */
-  copy(uri: string, destination: string): Promise<void>;
+  copy(uri: string, destination: string): Promise<string | void>;
   /** Names the path that the host removes if the sheet is swiped away, which JavaScript never hears of. */
   removeOnDismiss?(path: string): void;
 }

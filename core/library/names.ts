@@ -8,6 +8,7 @@ const NOT_ASCII = /[^\u0000-\u007f]/;
 const UNSAFE = /[/:"*<>?\\|\u0000-\u001f\u007f-\u009f\u2028\u2029\u202a-\u202e\u2066-\u2069]/g;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 const EXTENSION = /(\.tar)?\.[^.\s()]{1,16}$/i;
+// Three digits at most, so that the year in "Film (1999)" stays part of the name.
 const SUFFIX = / \((\d{1,3})\)$/;
 
 const encoder = new TextEncoder();
@@ -18,12 +19,9 @@ function byteLength(text: string): number {
 
 /** Equal for names that differ only in case or Unicode form. */
 export function foldName(name: string): string {
-  // Upper case first, so that both Greek sigmas fold alike.
+  // Lower case alone leaves the two Greek sigmas apart.
   return NOT_ASCII.test(name)
-    ? name
-        .normalize('NFD')
-        .replace(/[^ßı]+/g, (run) => run.toUpperCase())
-        .toLowerCase()
+    ? name.normalize('NFD').toLowerCase().replace(/ς/g, 'σ')
     : name.toLowerCase();
 }
 
@@ -52,6 +50,7 @@ export function splitExtension(name: string): { stem: string; extension: string 
 
 /** Cuts the stem, on a character boundary, until the whole name fits. */
 function fitName(stem: string, ending: string): string {
+  if (byteLength(stem + ending) <= MAX_NAME_BYTES) return stem + ending;
   let room = MAX_NAME_BYTES - byteLength(ending);
   let kept = '';
   for (const character of stem) {
@@ -77,13 +76,16 @@ export function repairName(suggested: string): string | null {
   return fitName(stem, extension);
 }
 
-/** "a (2).txt", "a (3).txt" and so on, going on from a suffix that the name already has. */
-export function* suffixedNames(name: string, isFolder = false): Generator<string, never> {
+/** The rule for " (2)", " (3)" and so on. It goes on from a suffix that the name already has. */
+export function numberingOf(
+  name: string,
+  isFolder: boolean,
+): { first: number; nameFor(number: number): string } {
   const { stem, extension } = isFolder ? { stem: name, extension: '' } : splitExtension(name);
-  // Three digits at most, so that the year in "Film (1999)" stays part of the name.
   const suffix = SUFFIX.exec(stem);
   const base = suffix ? stem.slice(0, suffix.index) : stem;
-  for (let number = Math.max(2, Number(suffix?.[1] ?? 0) + 1); ; number += 1) {
-    yield fitName(base, ` (${number})${extension}`);
-  }
+  return {
+    first: Math.max(2, Number(suffix?.[1] ?? 0) + 1),
+    nameFor: (number) => fitName(base, ` (${number})${extension}`),
+  };
 }

@@ -52,6 +52,9 @@ export function isHidden(path: string): boolean {
   return path.includes('/.');
 }
 
+/** A well-formed path that is not hidden. */
+export const VISIBLE_PATH = /^\/$|^(\/[^./][^/]*)+$/;
+
 const SCRATCH = /\/\.|\.sb-|\/~[^/]*$|\.tmp$/i;
 
 /** Editors write such files on the way to a save, then rename or delete them. */

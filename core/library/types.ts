@@ -55,7 +55,7 @@ export interface CaptureRequest {
   isUnnamed?: boolean;
   policy: DuplicatePolicy;
   /** Runs once the outcome is decided, before the library changes. */
-  beforeCommit?: (admission: Admission) => Promise<void>;
+  beforeCommit?: (outcome: 'saved' | 'renamed' | 'skipped', path: string) => Promise<void>;
 }
 
 export interface Admission {

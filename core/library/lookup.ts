@@ -1,0 +1,119 @@
+import { AppError, hasCode } from '../errors';
+import type { FileStat } from '../ports';
+import type { Context } from './context';
+import { numberingOf, storedNameProblem } from './names';
+import { childPath, nameOf, parentOf, ROOT, segmentsOf } from './paths';
+import type { Alias } from './tables';
+import type { Entry } from './types';
+
+/** A path in its stored spelling, as far as it exists, and what is there. */
+export interface Place {
+  path: string;
+  stat: FileStat | null;
+  /** Only where nothing is on disk: a real file always wins. */
+  alias?: Alias;
+  parent: 'folder' | 'missing' | 'file';
+}
+
+export function isTaken(place: Place): boolean {
+  return place.stat !== null || place.alias !== undefined;
+}
+
+export function entryOf(path: string, stat: FileStat, name = nameOf(path)): Entry {
+  const { size, modifiedMs, createdMs } = stat;
+  const entry: Entry = {
+    path,
+    name,
+    isFolder: stat.kind === 'folder',
+    size,
+    modifiedMs,
+    createdMs,
+  };
+  if (stat.isEvicted) entry.isEvicted = true;
+  return entry;
+}
+
+export function notFound(path: string): AppError {
+  return new AppError('not-found', `${path} no longer exists`);
+}
+
+async function findChild({ disk, tables }: Context, folder: string, name: string): Promise<Place> {
+  const remembered = disk.rememberedSpelling(folder, name);
+  if (remembered !== undefined) {
+    const path = childPath(folder, remembered);
+    const stat = await disk.stat(path);
+    if (stat) return { path, stat, parent: 'folder' };
+  }
+  // Read before the disk and after it, as an alias and a file can swap places meanwhile.
+  const aliasBefore = tables.aliases.get(childPath(folder, name));
+  const spelling = (await disk.namesIn(folder)).spellingOf(name) ?? name;
+  let path = childPath(folder, spelling);
+  let stat = await disk.stat(path);
+  if (!stat && spelling !== name) {
+    path = childPath(folder, name);
+    stat = await disk.stat(path);
+  }
+  const alias = stat ? undefined : (tables.aliases.get(path) ?? aliasBefore);
+  return { path: alias?.path ?? path, stat, alias, parent: 'folder' };
+}
+
+/** Looks at each step of the path, so no link is ever followed. */
+export async function lookUp(context: Context, path: string): Promise<Place> {
+  const [first, ...rest] = segmentsOf(path);
+  if (first === undefined) {
+    await context.disk.namesIn(ROOT);
+    const stat = await context.disk.stat(ROOT);
+    return { path: ROOT, stat: stat && { ...stat, kind: 'folder', size: 0 }, parent: 'folder' };
+  }
+  let place = refuseLink(await findChild(context, ROOT, first));
+  for (const name of rest) {
+    const below = { path: childPath(place.path, name), stat: null };
+    if (place.stat?.kind === 'folder') {
+      try {
+        place = refuseLink(await findChild(context, place.path, name));
+      } catch (error) {
+        if (!hasCode(error, 'not-found')) throw error;
+        place = { ...below, parent: 'missing' };
+      }
+    } else {
+      place = { ...below, parent: isTaken(place) || place.parent === 'file' ? 'file' : 'missing' };
+    }
+  }
+  return place;
+}
+
+function refuseLink(place: Place): Place {
+  if (place.stat?.kind !== 'other') return place;
+  throw new AppError('forbidden', `${place.path} is a link or a device, which is never followed`);
+}
+
+/** Rejects unless something new can be made at this place. */
+export function requireCreatable({ path, parent }: Place): void {
+  if (parent === 'missing') {
+    throw new AppError('parent-missing', `The folder ${parentOf(path)} does not exist`);
+  }
+  if (parent === 'file') throw new AppError('not-a-folder', `${parentOf(path)} is not a folder`);
+  const problem = storedNameProblem(nameOf(path));
+  if (problem) throw new AppError('invalid-name', problem);
+}
+
+/** The first free path for `name` in an existing folder, by the suffix rule. */
+export async function freePath(
+  context: Context,
+  folder: string,
+  name: string,
+  { isFolder = false, alwaysSuffix = false } = {},
+): Promise<string> {
+  if (!alwaysSuffix && !isTaken(await findChild(context, folder, name))) {
+    return childPath(folder, name);
+  }
+  const names = await context.disk.namesIn(folder);
+  const { first, nameFor } = numberingOf(name, isFolder);
+  for (let number = names.lastSuffix.get(name) ?? first; ; number += 1) {
+    const candidate = nameFor(number);
+    if (names.spellingOf(candidate) !== undefined) continue;
+    if (isTaken(await findChild(context, folder, candidate))) continue;
+    names.lastSuffix.set(name, number);
+    return childPath(folder, candidate);
+  }
+}

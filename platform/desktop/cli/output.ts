@@ -1,0 +1,38 @@
+import type { App } from '../../../core/app/types';
+import type { SheetProgress } from '../../../core/capture/types';
+
+/** Names come from anywhere, and must neither break the line nor drive the terminal. */
+function oneLine(text: string): string {
+  return text.replace(/[\u0000-\u001f\u007f-\u009f]+/g, ' ');
+}
+
+export function say(text: string): void {
+  process.stdout.write(`${oneLine(text)}\n`);
+}
+
+export function warn(text: string): void {
+  process.stderr.write(`share-capture: ${oneLine(text)}\n`);
+}
+
+/** Redraws one line on a terminal; null clears it. */
+export function showProgress(progress: SheetProgress | null): void {
+  if (!process.stderr.isTTY) return;
+  process.stderr.cursorTo(0);
+  process.stderr.clearLine(0);
+  if (!progress) return;
+  const { done, total, itemFraction } = progress;
+  const percent = itemFraction === null ? '' : ` (${Math.floor(itemFraction * 100)}%)`;
+  process.stderr.write(`Saving… ${Math.min(done + 1, total)} of ${total}${percent}`);
+}
+
+export function printNotices(app: App): void {
+  let lastId = 0;
+  const print = () => {
+    for (const { id, message } of app.getState().notices) {
+      if (id > lastId) warn(message);
+      lastId = Math.max(lastId, id);
+    }
+  };
+  print();
+  app.subscribe(print);
+}

@@ -1,0 +1,103 @@
+import { randomBytes } from 'node:crypto';
+
+import type { KeyValuePort, LifecycleEvent, Ports, WifiAddress } from '../../core/ports';
+import { MemoryClock } from './clock';
+import { MemoryFiles } from './files';
+import { createMemorySockets } from './sockets';
+
+export function createMemoryKeyValue(): KeyValuePort & { values: Map<string, string> } {
+  const values = new Map<string, string>();
+  return {
+    values,
+    read: async (prefix) => new Map([...values].filter(([key]) => key.startsWith(prefix))),
+    async write(changes) {
+      for (const [key, value] of changes) {
+        if (value === null) values.delete(key);
+        else values.set(key, value);
+      }
+    },
+  };
+}
+
+function createSignal<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    onChange(listener: (value: Value) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+  };
+}
+
+/** Every port in memory, with the controls that tests need. */
+export function createMemoryPorts({ realTimers = false, icloud = false } = {}) {
+  const clock = new MemoryClock(realTimers);
+  const wifiSignal = createSignal<WifiAddress | null>();
+  let wifi: WifiAddress | null = { ip: '127.0.0.1', netmask: '255.0.0.0' };
+  let secret: string | null = null;
+  let isIcloudAvailable = true;
+  let uuids = 0;
+  let launches = 1;
+  const lifecycle = {
+    ...createSignal<LifecycleEvent>(),
+    isServing: false,
+    setServing(isServing: boolean) {
+      lifecycle.isServing = isServing;
+    },
+  };
+  const ports = {
+    clock,
+    lifecycle,
+    files: new MemoryFiles(clock.now),
+    keyValue: createMemoryKeyValue(),
+    sockets: createMemorySockets(),
+    secret: {
+      read: async () => secret,
+      async write(value: string) {
+        secret = value;
+      },
+    },
+    random: {
+      bytes: (count: number) => randomBytes(count),
+      // In sequence, so that jobs made while the clock stands still keep their order.
+      uuid: () => `00000000-0000-4000-8000-${(uuids += 1).toString(16).padStart(12, '0')}`,
+    },
+    process: {
+      get id() {
+        return `process-${launches}`;
+      },
+      isAlive: (id: string) => id === `process-${launches}`,
+      /** From now on, whatever the earlier process owned counts as abandoned. */
+      relaunch() {
+        launches += 1;
+      },
+    },
+    network: {
+      wifi: async () => wifi,
+      onChange: wifiSignal.onChange,
+      setWifi(address: WifiAddress | null) {
+        wifi = address;
+        wifiSignal.emit(address);
+      },
+    },
+    storage: {
+      local: { root: '/local/files', workFolder: '/local/work' },
+      sharedFolder: '/shared',
+      icloud: icloud
+        ? async () =>
+            isIcloudAvailable ? { root: '/icloud/files', workFolder: '/icloud/work' } : null
+        : undefined,
+    },
+  } satisfies Record<keyof Ports, unknown>;
+  return {
+    ...ports,
+    /** With this, the same object serves as a share sheet's ports. */
+    sharedFolder: ports.storage.sharedFolder,
+    setIcloudAvailable(isAvailable: boolean) {
+      isIcloudAvailable = isAvailable;
+    },
+  };
+}
+
+export type MemoryPorts = ReturnType<typeof createMemoryPorts>;
