@@ -4,22 +4,103 @@ const { version } = require('./package.json');
 // App Group, the iCloud container and the Android package all follow from it.
 const APP_ID = 'app.sharecapture';
 
+const NAME = 'Share Capture';
+const ICLOUD_CONTAINER = `iCloud.${APP_ID}`;
 const SPLASH_COLOR = '#373737';
+const MAX_SHARED_ITEMS = 10_000;
+
+const ios = {
+  bundleIdentifier: APP_ID,
+  supportsTablet: true,
+  entitlements: {
+    'com.apple.security.application-groups': [`group.${APP_ID}`],
+    'com.apple.developer.icloud-services': ['CloudDocuments'],
+    'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
+    'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
+  },
+  infoPlist: {
+    UIFileSharingEnabled: true,
+    LSSupportsOpeningDocumentsInPlace: true,
+    NSLocalNetworkUsageDescription:
+      'Computers on your Wi-Fi reach your files through the WebDAV server, while you have it turned on.',
+    NSUbiquitousContainers: {
+      [ICLOUD_CONTAINER]: {
+        NSUbiquitousContainerName: NAME,
+        NSUbiquitousContainerIsDocumentScopePublic: true,
+        NSUbiquitousContainerSupportedFolderLevels: 'Any',
+      },
+    },
+    // Aliases are the user's data, and belong in the same device backup as Documents.
+    RCTAsyncStorageExcludeFromBackup: false,
+  },
+  privacyManifests: {
+    NSPrivacyTracking: false,
+    NSPrivacyAccessedAPITypes: [
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+        NSPrivacyAccessedAPITypeReasons: ['C617.1', 'DDA9.1'],
+      },
+      {
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+        NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+      },
+    ],
+  },
+};
+
+const android = {
+  package: APP_ID,
+  adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: SPLASH_COLOR },
+  allowBackup: false,
+  // Libraries and the project template ask for these. Nothing here uses them.
+  blockedPermissions: [
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
+    'READ_MEDIA_VIDEO',
+    'DOWNLOAD_WITHOUT_NOTIFICATION',
+    'CHANGE_NETWORK_STATE',
+    'SYSTEM_ALERT_WINDOW',
+    'VIBRATE',
+  ].map((permission) => `android.permission.${permission}`),
+};
+
+const shareExtension = {
+  activationRules: ['image', 'video', 'file', 'url', 'text'].map((type) => ({
+    type,
+    max: MAX_SHARED_ITEMS,
+  })),
+  // The extension is killed at about 120 MB, so it starts no Expo module that the sheet does not use.
+  excludedPackages: [
+    'expo-clipboard',
+    'expo-document-picker',
+    'expo-image',
+    'expo-keep-awake',
+    'expo-secure-store',
+    'expo-sharing',
+    'expo-splash-screen',
+    'expo-system-ui',
+    'expo-video',
+    'expo-web-browser',
+  ],
+};
 
 module.exports = {
-  name: 'Share Capture',
+  name: NAME,
   slug: 'share-capture',
   version,
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: {
-    package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: SPLASH_COLOR },
-  },
+  ios,
+  android,
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash.png', backgroundColor: SPLASH_COLOR }],
+    // Without scene support, a build made with current iOS tools crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['./plugins/withShareSheetTarget', { maxItems: MAX_SHARED_ITEMS }],
+    ['expo-share-extension', shareExtension],
+    './plugins/withAndroidCapture',
   ],
 };

@@ -1,0 +1,100 @@
+import { splitExtension } from '../../library/names';
+import { nameOf } from '../../library/paths';
+import type { Share, SharedItem } from '../types';
+import {
+  type Attachment,
+  type Choice,
+  chooseRepresentations,
+  isImage,
+  type OfferedType,
+} from './iosRepresentations';
+import { newTexts, sharedFile } from './items';
+import { pathOfFileUri } from './privateStorage';
+
+/** An NSExtensionItem. */
+export interface ExtensionItem {
+  title?: string;
+  text?: string;
+  attachments: Attachment[];
+}
+
+export interface AttachmentValue {
+  url?: string;
+  mimeType?: string;
+  text?: string;
+}
+
+/** `index` counts attachments through all items. A copy gives the name of its source, or "". */
+export interface AttachmentLoader {
+  read(index: number, type: string): Promise<AttachmentValue>;
+  copyFile(index: number, type: string, destination: string): Promise<string>;
+  copyObject(index: number, type: string, destination: string): Promise<string>;
+  copyUri(uri: string, destination: string): Promise<void>;
+}
+
+// What temp files are called: a UUID, or the system's own pattern.
+const TEMP_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$|^\.com\.apple\./i;
+
+export async function shareOfExtensionItems(
+  extensionItems: ExtensionItem[],
+  loader: AttachmentLoader,
+): Promise<Share> {
+  const copiers = new Map<string, Share['copy']>();
+
+  async function itemOf(
+    attachment: Attachment,
+    index: number,
+    { type, form }: Choice,
+  ): Promise<SharedItem> {
+    const { identifier } = type;
+    // A link or text that cannot be read goes on as a file, so that it fails alone and can be retried.
+    const value = form === 'value' ? await loader.read(index, identifier).catch(() => null) : null;
+    if (value?.text !== undefined) return { kind: 'text', text: value.text };
+    const path = pathOfFileUri(value?.url ?? '');
+    if (value?.url !== undefined && path === null) return { kind: 'url', text: value.url };
+
+    const uri = `attachment:${index}/${identifier}`;
+    const name = nameFor(attachment, type, path === null ? '' : nameOf(path.replace(/\/$/, '')));
+    copiers.set(uri, async (_uri, destination) => {
+      const copy = form === 'file' ? loader.copyFile : loader.copyObject;
+      return nameFor(attachment, type, await copy(index, identifier, destination)) ?? undefined;
+    });
+    const file = sharedFile(uri, { name, mimeType: value?.mimeType ?? type.mimeType });
+    return { ...file, kind: isImage(type) ? 'image' : type.isMovie ? 'video' : file.kind };
+  }
+
+  const items = await Promise.all(
+    extensionItems
+      .flatMap((item) => item.attachments)
+      .flatMap((attachment, index) =>
+        chooseRepresentations(attachment).map((choice) => itemOf(attachment, index, choice)),
+      ),
+  );
+  const captions = extensionItems.flatMap(({ title, text }) => [text, title]);
+  return {
+    source: 'share',
+    items: [...items, ...newTexts(captions, items)],
+    copy: (uri, destination) => (copiers.get(uri) ?? loader.copyUri)(uri, destination),
+  };
+}
+
+/** The source file's own name, unless the system made it up; failing that, the app's suggestion. */
+function nameFor(
+  { suggestedName }: Attachment,
+  type: OfferedType,
+  sourceName: string,
+): string | null {
+  const source = splitExtension(sourceName);
+  const isMadeUp =
+    TEMP_NAME.test(source.stem) || source.stem.toLowerCase() === type.label?.toLowerCase();
+  if (sourceName && !isMadeUp) return sourceName;
+  if (!suggestedName) return null;
+  const extension = source.extension || (type.extension ? `.${type.extension}` : '');
+  // A Live Photo's one suggestion names its still, and its video needs an ending of its own.
+  const suggested = splitExtension(suggestedName);
+  const hasEnding = /^\.[a-z][a-z\d]{1,4}$/i.test(suggested.extension);
+  if (!hasEnding) return suggestedName + extension;
+  return type.isMovie && /^\.(hei[cf]|jpe?g)$/i.test(suggested.extension)
+    ? suggested.stem + extension
+    : suggestedName;
+}
