@@ -1,0 +1,37 @@
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+
+import type { ShareSession } from '../core/capture/types';
+import { mimeTypeOf } from '../core/library/mimeTypes';
+import { fileUriOf } from './phone/files/expoFileSystem';
+import { guarded } from './phone/nativeErrors';
+import { runningApp } from './phone/runningApp';
+import { importPickedFiles } from './phone/share/importPickedFiles';
+import type { AppHost } from './types';
+
+export async function connect(): Promise<AppHost> {
+  const { app, ports } = await runningApp();
+  const shareListeners = new Set<(session: ShareSession) => void>();
+
+  const fileUri = async (path: string) =>
+    fileUriOf(await ports.pathOnDevice(await app.locate(path)));
+
+  return {
+    api: app.api,
+    getState: () => app.getState(),
+    subscribe: (listener) => app.subscribe(listener),
+    onShare(listener) {
+      shareListeners.add(listener);
+      return () => shareListeners.delete(listener);
+    },
+    importFiles: guarded(async (folder) => {
+      const session = await importPickedFiles(app, folder);
+      if (session) shareListeners.forEach((listener) => listener(session));
+    }),
+    fileUri,
+    shareFile: guarded(async (path) =>
+      shareAsync(await fileUri(path), { mimeType: mimeTypeOf(path) }),
+    ),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}

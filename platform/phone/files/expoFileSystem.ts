@@ -1,0 +1,22 @@
+import { requireNativeModule } from 'expo';
+import type { File, FileHandle } from 'expo-file-system';
+
+interface NativeFile extends Pick<File, 'text' | 'write'> {
+  open(mode: 'r' | 'w'): FileHandle;
+}
+
+// The native module itself: the package's wrappers would add a tenth to the share extension's own code.
+export const expoFileSystem = requireNativeModule<{
+  FileSystemFile: new (uri: string) => NativeFile;
+  readonly availableDiskSpace: number;
+}>('FileSystem');
+
+/** Every segment is encoded, since Android's parser throws on "[", "]" and "|". */
+export function fileUriOf(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** For a file that exists: on Android, Expo refuses any other path in the library. */
+export function expoFile(path: string): NativeFile {
+  return new expoFileSystem.FileSystemFile(fileUriOf(path));
+}

@@ -1,0 +1,59 @@
+import { AppError, messageOf } from '../../../core/errors';
+import { childPath, nameOf, parentOf } from '../../../core/library/paths';
+import type { FileStat, FilesPort } from '../../../core/ports';
+import { iosNative } from '../../../modules/capture-native';
+import { toAppError } from '../nativeErrors';
+
+const STUB_NAME = /^\.(.+)\.icloud$/s;
+
+const isInIcloud = (path: string) => path.includes('/Library/Mobile Documents/');
+const stubOf = (path: string) => childPath(parentOf(path), `.${nameOf(path)}.icloud`);
+
+async function statWithStub(files: FilesPort, path: string): Promise<FileStat | null> {
+  const stat = await files.stat(path);
+  if (stat || !isInIcloud(path)) return stat;
+  const stub = await files.stat(stubOf(path));
+  return stub?.kind === 'file' ? { ...stub, isEvicted: true } : null;
+}
+
+/** Gives `path` back once its bytes are on the device. */
+export async function downloaded(files: FilesPort, path: string): Promise<string> {
+  if (!isInIcloud(path) || !(await statWithStub(files, path))?.isEvicted) return path;
+  await iosNative.download(path).catch((cause: unknown) => {
+    const error = toAppError(cause);
+    if (error.code === 'no-space') throw error;
+    throw new AppError('failed', `Could not download from iCloud: ${messageOf(error)}`, { cause });
+  });
+  return path;
+}
+
+/** An evicted file is either dataless, or replaced by a stub under another name. Both show as the file. */
+export function withIcloud(files: FilesPort): FilesPort {
+  const local = (path: string) => downloaded(files, path);
+  return {
+    ...files,
+    stat: (path) => statWithStub(files, path),
+    async list(folder) {
+      const children = await files.list(folder);
+      if (!isInIcloud(folder)) return children;
+      const names = new Set(children.map((child) => child.name));
+      return children.flatMap((child) => {
+        const name = child.kind === 'file' ? STUB_NAME.exec(child.name)?.[1] : undefined;
+        if (name === undefined) return child;
+        // Both are there for a moment as a download ends.
+        return names.has(name) ? [] : { ...child, name, isEvicted: true };
+      });
+    },
+    rename: async (from, to) => files.rename(await local(from), await local(to)),
+    copy: async (from, to) => files.copy(await local(from), to),
+    // A clone would keep on the device the bytes that iCloud is there to take off it.
+    clone: async (from, to) => !isInIcloud(from) && files.clone(from, to),
+    async remove(path) {
+      await files.remove(path);
+      if (isInIcloud(path)) await files.remove(stubOf(path));
+    },
+    openRead: async (path) => files.openRead(await local(path)),
+    readText: async (path) => files.readText(await local(path)),
+    hash: async (path) => files.hash(await local(path)),
+  };
+}

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { App } from '../../../core/app/types';
+import { sharedFile } from '../../../core/capture/offers/items';
+import { pathOfFileUri } from '../../../core/capture/offers/privateStorage';
+import type { ShareSession } from '../../../core/capture/types';
+import { native } from '../../../modules/capture-native';
+import { createUriCopier } from './copyUri';
+
+/** Null when the user picks nothing. */
+export async function importPickedFiles(app: App, folder: string): Promise<ShareSession | null> {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+  if (!assets?.length) return null;
+  const items = assets.map(({ uri, name, mimeType, size }) =>
+    sharedFile(uri, { name, mimeType, size }),
+  );
+  const session = app.openShare({ source: 'import', items, copy: createUriCopier() }, folder);
+
+  // The iOS picker always hands over copies, in a folder of its own under tmp. Retry needs them until the end.
+  const pickerCopies = assets
+    .flatMap(({ uri }) => pathOfFileUri(uri) ?? [])
+    .filter((path) => /\/tmp\/[^/]+-Inbox\//.test(path));
+
+  return {
+    ...session,
+    async close() {
+      await session.close();
+      await Promise.allSettled(pickerCopies.map((path) => native.remove(path)));
+    },
+  };
+}

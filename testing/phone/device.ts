@@ -1,0 +1,67 @@
+import { EventEmitter } from 'node:events';
+import { mkdirSync } from 'node:fs';
+
+export type PhoneOs = 'ios' | 'android';
+
+export const WIFI = {
+  type: 'wifi',
+  isConnected: true,
+  details: { ipAddress: '127.0.0.1', subnet: '255.0.0.0' },
+};
+
+function freshState(os: PhoneOs, home: string) {
+  const media = `${home}/Android/media/app`;
+  const group = `${home}/AppGroup`;
+  const folders =
+    os === 'ios'
+      ? { library: `${home}/Documents`, work: `${home}/Library/work`, shared: `${group}/handoff` }
+      : { library: `${media}/Share Capture`, work: `${media}/.work`, shared: `${media}/.handoff` };
+  return {
+    os,
+    home,
+    folders: { ...folders, private: [`${home}/data`, folders.work, folders.shared] },
+    /** Imitated on top of a case-sensitive disk, at the cost of a listing for each miss. */
+    ignoresCase: os === 'android',
+    /** What can still be written, and what the system claims. */
+    writableBytes: Infinity,
+    reportedFreeBytes: null as number | null,
+    network: WIFI as object,
+    icloud: { isSignedIn: false, isOnline: true, bytes: new Map<string, Buffer>() },
+    liveProcesses: new Set<string>(),
+    /** Resolvers of the background holds in progress. */
+    holds: [] as (() => void)[],
+    awakeTags: new Set<string>(),
+    hasActivity: true,
+    listenFailure: null as string | null,
+    pickedFiles: null as object[] | null,
+    sentToShareMenu: [] as { uri: string; mimeType: string }[],
+    onWrite: null as ((size: number) => void) | null,
+  };
+}
+
+/** The state behind every native stand-in. Libraries keep their native modules, so this is one object. */
+export const device = freshState('android', '');
+
+/** Carries what native code emits to JavaScript. */
+export const nativeEvents = new EventEmitter().setMaxListeners(0);
+// Node throws on an `error` event that nobody listens to; React Native does not.
+nativeEvents.on('error', () => {});
+
+/** Starts a phone whose storage is the folder `home`. */
+export function installPhone(os: PhoneOs, home: string) {
+  nativeEvents.removeAllListeners('appState');
+  mkdirSync(`${home}/data`, { recursive: true });
+  return Object.assign(device, freshState(os, home));
+}
+
+export function setAppState(state: 'active' | 'inactive' | 'background') {
+  nativeEvents.emit('appState', state);
+}
+
+export function setNetwork(network: object) {
+  device.network = network;
+  nativeEvents.emit('netInfo.networkStatusDidChange', network);
+}
+
+/** Calls cross to another thread, so nothing asynchronous settles in the same turn. */
+export const nextTurn = () => new Promise<void>((resolve) => setImmediate(resolve));

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+import { device, nextTurn } from '../device';
+import { androidIntake, copyNew, iosIntake, sharedIntake } from './intake';
+import { errno, newOnDisk, onDisk, stubOf } from './storage';
+
+function describe(path: string) {
+  let info: fs.Stats | undefined;
+  try {
+    info = fs.lstatSync(path, { throwIfNoEntry: false });
+  } catch (error) {
+    if (!['ENOTDIR', 'ENAMETOOLONG'].includes(error.code)) throw error;
+  }
+  if (!info) return null;
+  const kind = info.isFile() ? 'file' : info.isDirectory() ? 'folder' : 'other';
+  const modifiedMs = Math.floor(info.mtimeMs + 0.001);
+  const createdMs = device.os === 'ios' ? Math.floor(info.birthtimeMs) : modifiedMs;
+  const stat = { kind, size: kind === 'file' ? info.size : 0, modifiedMs, createdMs };
+  if (device.icloud.bytes.size === 0) return stat;
+  const behindStub = join(dirname(path), basename(path).replace(/^\.(.+)\.icloud$/, '$1'));
+  const evicted = device.icloud.bytes.get(behindStub);
+  return evicted
+    ? { ...stat, size: evicted.length, ...(behindStub === path && { isEvicted: true }) }
+    : stat;
+}
+
+const shared = {
+  ...sharedIntake,
+  folders() {
+    const { library, work, shared: handOff } = device.folders;
+    for (const folder of [library, work, handOff]) fs.mkdirSync(folder, { recursive: true });
+    return device.folders;
+  },
+  stat: (path: string) => describe(onDisk(path)),
+  async list(path: string) {
+    const folder = onDisk(path);
+    const children = [];
+    for (const name of await fs.promises.readdir(folder)) {
+      const stat = describe(`${folder}/${name}`);
+      if (stat) children.push(Object.assign(stat, { name }));
+    }
+    return children;
+  },
+  createFolder: (path: string) => fs.mkdirSync(newOnDisk(path)),
+  createFile: (path: string) => fs.closeSync(fs.openSync(newOnDisk(path), 'wx')),
+  async rename(from: string, to: string) {
+    const isInMedia = (path: string) => path.includes('/Android/media/');
+    if (isInMedia(from) !== isInMedia(to)) throw errno('EXDEV');
+    await fs.promises.rename(onDisk(from), newOnDisk(to));
+  },
+  copy: async (from: string, to: string) => copyNew(await fs.promises.realpath(onDisk(from)), to),
+  async remove(path: string) {
+    if (describe(onDisk(path)))
+      await fs.promises.rm(onDisk(path), { recursive: true, force: true });
+  },
+  async flush(path: string) {
+    const file = await fs.promises.open(onDisk(path));
+    await file.sync().finally(() => file.close());
+  },
+  setModified: async (path: string, modifiedMs: number) =>
+    fs.promises.utimes(onDisk(path), modifiedMs / 1000, modifiedMs / 1000),
+  roundTrip: nextTurn,
+  holdInBackground: () => new Promise<void>((resolve) => device.holds.push(resolve)),
+};
+
+const ios = {
+  ...iosIntake,
+  clone: (from: string, to: string) =>
+    fs.promises.copyFile(from, to, fs.constants.COPYFILE_EXCL).then(
+      () => true,
+      () => false,
+    ),
+  announceProcess() {
+    const id = randomUUID();
+    device.liveProcesses.add(id);
+    return id;
+  },
+  isProcessAlive: (id: string) => device.liveProcesses.has(id),
+  async icloudFolders() {
+    if (!device.icloud.isSignedIn) return null;
+    const library = `${device.home}/Library/Mobile Documents/iCloud~app/Documents`;
+    const work = `${device.home}/Library/icloud-work`;
+    for (const folder of [library, work]) fs.mkdirSync(folder, { recursive: true });
+    return { library, work };
+  },
+  async download(path: string) {
+    const bytes = device.icloud.bytes.get(path);
+    if (!bytes) return;
+    if (!device.icloud.isOnline)
+      throw Object.assign(new Error('The device is offline'), { code: 'EIO' });
+    fs.writeFileSync(path, bytes);
+    fs.rmSync(stubOf(path), { force: true });
+    device.icloud.bytes.delete(path);
+  },
+};
+
+const onlyOn = (os: string, functions: object) =>
+  Object.fromEntries(
+    Object.entries(functions).map(([name, call]) => [
+      name,
+      (...args: unknown[]) => {
+        if (device.os !== os) throw new TypeError(`${name} is not a function on ${device.os}`);
+        return call(...args);
+      },
+    ]),
+  );
+
+/** modules/capture-native. */
+export const CaptureNative = {
+  ...shared,
+  ...onlyOn('ios', ios),
+  ...onlyOn('android', androidIntake),
+};

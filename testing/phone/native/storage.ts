@@ -1,0 +1,45 @@
+import fs from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+import { device } from '../device';
+
+export const errno = (code: string) => Object.assign(new Error(code), { code });
+
+/** Where a path is on this machine's disk, under the rules of the phone's. */
+export function onDisk(path: string): string {
+  if (!path.startsWith('/')) throw new Error(`Not a bare path: ${path}`);
+  return device.ignoresCase ? ignoringCase(path) : path;
+}
+
+function ignoringCase(path: string): string {
+  if (path === '/' || fs.existsSync(path)) return path;
+  const folder = ignoringCase(dirname(path));
+  const name = basename(path);
+  const isFolder = fs.existsSync(folder) && fs.statSync(folder).isDirectory();
+  const match =
+    isFolder && fs.readdirSync(folder).find((other) => other.toLowerCase() === name.toLowerCase());
+  return join(folder, match || name);
+}
+
+/** The same, for a name that is about to be created. */
+export function newOnDisk(path: string): string {
+  if (device.os === 'android' && /["*:<>?\\|]/.test(basename(path))) throw errno('EPERM');
+  if (device.os === 'ios' && path === `${device.folders.library}/Inbox`) throw errno('EPERM');
+  return onDisk(path);
+}
+
+/** Takes room for a write. What fitted stays written, as on a real disk. */
+export function takeSpace(size: number): boolean {
+  const fits = size <= device.writableBytes;
+  if (fits) device.writableBytes -= size;
+  return fits;
+}
+
+export const stubOf = (path: string) => join(dirname(path), `.${basename(path)}.icloud`);
+
+/** Takes a file's bytes off the device, in either of the two ways that iCloud does. */
+export function evict(path: string, how: 'stub' | 'dataless') {
+  device.icloud.bytes.set(path, fs.readFileSync(path));
+  if (how === 'stub') fs.renameSync(path, stubOf(path));
+  fs.writeFileSync(how === 'stub' ? stubOf(path) : path, 'not the content');
+}
