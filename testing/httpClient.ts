@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { request as nodeRequest } from 'node:http';
+import { request as nodeRequest, type IncomingMessage } from 'node:http';
 import { connect } from 'node:net';
 import { Readable, type Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 export const LOOPBACK = '127.0.0.1';
+const PATIENCE_MS = 90_000;
 
 export async function dialLoopback(port: number): Promise<Duplex> {
   const socket = connect({ host: LOOPBACK, port, allowHalfOpen: true });
@@ -14,9 +15,12 @@ export async function dialLoopback(port: number): Promise<Duplex> {
   return socket.on('error', () => {});
 }
 
-/** Waits for a condition; only the test's own time limit ends the wait. */
 export async function until(isTrue: () => unknown): Promise<void> {
-  while (!(await isTrue())) await sleep(2);
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!(await isTrue())) {
+    if (Date.now() > deadline) throw new Error(`Never came true: ${isTrue}`);
+    await sleep(2);
+  }
 }
 
 /** Waits until a rising figure has stood still for a while, and gives it. */
@@ -48,7 +52,7 @@ export function startRequest(
   const request = nodeRequest({ createConnection: () => socket, method, path, headers });
   if (body instanceof Readable) body.pipe(request);
   else request.end(body);
-  return new Promise<import('node:http').IncomingMessage>((resolve, reject) =>
+  return new Promise<IncomingMessage>((resolve, reject) =>
     request.on('response', resolve).on('error', reject),
   );
 }
