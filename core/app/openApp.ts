@@ -41,6 +41,7 @@ export async function openApp(ports: Ports, options: AppOptions = {}): Promise<A
 
   const getLibrary = () => libraries.active;
   const getSettings = (): Settings => state.get().settings;
+  const isServing = (): boolean => ['starting', 'running'].includes(server.getState().status);
   const server = createWebDavServer({
     ports,
     getLibrary,
@@ -112,7 +113,7 @@ export async function openApp(ports: Ports, options: AppOptions = {}): Promise<A
     snapshot.outdateAll();
     if (before === undefined) return;
     // A sync tool would take the other location's listing for mass deletion.
-    if (state.get().server.status === 'running') await server.stop('The storage location changed');
+    if (isServing()) await server.stop('The storage location changed');
     state.revise();
     await snapshot.publish();
   }
@@ -160,7 +161,7 @@ export async function openApp(ports: Ports, options: AppOptions = {}): Promise<A
         const { serverPort } = getSettings();
         await storeSettings(() => changes);
         if (changes.storageRoot) await selectStorage();
-        if (getSettings().serverPort !== serverPort && state.get().server.status === 'running') {
+        if (getSettings().serverPort !== serverPort && isServing()) {
           await server.stop();
           await server.start();
         }

@@ -91,7 +91,9 @@ export class JobQueue {
     const filed = await fileItems(this.ports, this.options.getLibrary(), job, commit, onProgress);
     await this.options.publishSnapshot();
     if (commit.wantsReport) await writeReport(this.ports, job, filed.results);
-    if (filed.results.every((result) => result.outcome !== 'error')) await job.remove();
+    // A finished job that cannot be removed now has nothing left to repeat, and goes next time.
+    if (filed.results.every(({ error }) => error === null))
+      await job.remove().catch(() => undefined);
     return filed;
   }
 

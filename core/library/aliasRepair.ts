@@ -76,7 +76,7 @@ export async function sweep(context: Context, { keepSpares }: { keepSpares: bool
   await dropAliases(context, [...overtaken, ...homeless]);
   if (homeless.length > 0) {
     context.events.onNotice(
-      `Removed the “Already saved” entry for ${listed(homeless)}: its folder was moved or deleted outside the app.`,
+      `Removed the “Already saved” entry for ${listed(homeless)}: its folder is no longer there.`,
     );
   }
   await repairAliases(context, tables.aliases.all());

@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+
+import { foldName, numberingOf, repairName, storedNameProblem, typedNameProblem } from '../names';
+import { isScratch, normalizePath } from '../paths';
+
+describe('names', () => {
+  it.each([
+    ['', 'Enter a name'],
+    ['..', 'A name cannot be "." or ".."'],
+    ['a/b', 'A name cannot contain "/" or ":"'],
+    ['a:b', 'A name cannot contain "/" or ":"'],
+    ['.env', 'A name cannot start with "."'],
+    ['é'.repeat(128), 'A name can be at most 255 bytes long'],
+    ['a'.repeat(255), null],
+    ['日本語 (1).txt', null],
+  ])('checks the typed name %j', (name, problem) => expect(typedNameProblem(name)).toBe(problem));
+
+  it('lets computers store a name with a leading dot', () => {
+    expect(storedNameProblem('._photo.jpg')).toBeNull();
+  });
+
+  it('folds case and Unicode form, and nothing else', () => {
+    expect(foldName('CAFE\u0301.TXT')).toBe(foldName('café.txt'));
+    expect(foldName('ΟΔΟΣ.txt')).toBe(foldName('οδος.txt'));
+    expect(foldName('cafe')).not.toBe(foldName('café'));
+  });
+
+  it.each([
+    ['a.txt', false, 'a (2).txt'],
+    ['report (2).pdf', false, 'report (3).pdf'],
+    ['site.tar.gz', false, 'site (2).tar.gz'],
+    ['Film (1999).mp4', false, 'Film (1999) (2).mp4'],
+    ['README', false, 'README (2)'],
+    ['Dr. No', false, 'Dr. No (2)'],
+    ['v1.2', true, 'v1.2 (2)'],
+  ])('numbers %s', (name, isFolder, expected) => {
+    const { first, nameFor } = numberingOf(name, isFolder);
+    expect(nameFor(first)).toBe(expected);
+  });
+
+  it('repairs any text into a valid name, and one that stays valid with a suffix', () => {
+    const unit = fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 1 }),
+      fc.constantFrom(...'./ :\n\ud83d'),
+    );
+    fc.assert(
+      fc.property(fc.string({ unit, maxLength: 400, size: 'max' }), (text) => {
+        const name = repairName(text) ?? 'fallback';
+        expect(typedNameProblem(name)).toBeNull();
+        expect(typedNameProblem(numberingOf(name, false).nameFor(1234))).toBeNull();
+        expect(Buffer.from(name).toString()).toBe(name);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+describe('paths', () => {
+  it.each(['/..', '/a/../b', '..', '/a\\..\\b', '/a\0'])('refuses %j', (path) => {
+    expect(() => normalizePath(path)).toThrow('outside the library');
+  });
+
+  it('tidies harmless spellings', () => expect(normalizePath('a//./b..c/')).toBe('/a/b..c'));
+
+  it.each([
+    ['/._a.jpg', true],
+    ['/.git/config', true],
+    ['/~$a.docx', true],
+    ['/a.TMP', true],
+    ['/a.docx.sb-1f/a.docx', true],
+    ['/~Archive/a.jpg', false],
+    ['/a.part', false],
+  ])('knows whether %s is scratch', (path, expected) => expect(isScratch(path)).toBe(expected));
+});
