@@ -56,6 +56,8 @@ export async function connect(): Promise<AppHost> {
     shareListeners.forEach((listener) => listener(session));
   }
   listenForOffers((offers) => void share(offers), connection.signal);
+  // A browser cannot pull to refresh, and files are changed from outside while it is not in front.
+  window.addEventListener('focus', () => void host.refresh.asEvent(), connection);
 
   return {
     api: host,

@@ -1,3 +1,5 @@
+const preset = require('jest-expo/jest-preset');
+
 module.exports = {
   displayName: 'interface',
   preset: 'jest-expo',
@@ -5,4 +7,11 @@ module.exports = {
   testMatch: [
     '<rootDir>/{components,hooks,navigation,screens,stores,styles}/**/__tests__/*.test.{ts,tsx}',
   ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/interfaceSetup.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  // These ship as ES modules only.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(mime/|plist/|standard-navigation/|'),
+  ),
 };

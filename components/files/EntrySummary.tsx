@@ -17,12 +17,17 @@ function iconOf({ name, isFolder, isEvicted, aliasOf }: Entry): string {
   return isEvicted ? 'cloud-download-outline' : KIND_ICONS[kindOfFile(name)];
 }
 
+/** An alias takes no space, and the size of a file in iCloud is not known until it is fetched. */
+function sizeOf({ size, isFolder, isEvicted, aliasOf }: Entry): string {
+  return isFolder || isEvicted || aliasOf ? '' : formatSize(size);
+}
+
 /** A row's second line. Where size and date have columns, they are left out of it. */
 export function captionOf(entry: Entry, hasColumns = false): string {
   if (entry.aliasOf) return `Already saved at ${entry.aliasOf}`;
   return [
     entry.isEvicted && 'In iCloud',
-    !hasColumns && !entry.isFolder && formatSize(entry.size),
+    !hasColumns && sizeOf(entry),
     !hasColumns && formatDate(entry.modifiedMs),
   ]
     .filter(Boolean)
@@ -50,7 +55,7 @@ export function EntrySummary({ entry }: { entry: Entry }) {
       {isWide && (
         <>
           <Label tone="quietText" numberOfLines={1} style={styles.size}>
-            {entry.isFolder || entry.aliasOf ? '' : formatSize(entry.size)}
+            {sizeOf(entry)}
           </Label>
           <Label tone="quietText" numberOfLines={1} style={styles.date}>
             {formatDate(entry.modifiedMs)}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
 import { GUTTER } from '../../constants/layout';
+import { NO_WIFI } from '../../core/webdav/messages';
 import { useAppState, useHost } from '../../stores/connection';
 import { attempt } from '../../stores/feedback';
 import { usePalette } from '../../styles/theme';
@@ -24,9 +25,7 @@ export function ServerSwitch() {
         icon={hasWifi ? 'wifi' : 'wifi-off'}
         title="WebDAV server"
         detail={
-          hasWifi
-            ? 'Lets computers on this Wi-Fi browse, upload and download your files'
-            : 'Connect to Wi-Fi to start the server'
+          hasWifi ? 'Lets computers on this Wi-Fi browse, upload and download your files' : NO_WIFI
         }
         isOn={isOn}
         disabled={!hasWifi && !isOn}

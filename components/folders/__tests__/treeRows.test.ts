@@ -1,0 +1,19 @@
+import { mapFolders, treeRows } from '../treeRows';
+
+const map = mapFolders(['/b', '/a b', '/a/10', '/a/2/deep', '/b']);
+
+test('folders follow their parents in name order, with missing parents filled in', () => {
+  expect(treeRows(map, () => true)).toEqual([
+    { path: '/', depth: 0, isOpen: null },
+    { path: '/a', depth: 1, isOpen: true },
+    { path: '/a/2', depth: 2, isOpen: true },
+    { path: '/a/2/deep', depth: 3, isOpen: null },
+    { path: '/a/10', depth: 2, isOpen: null },
+    { path: '/a b', depth: 1, isOpen: null },
+    { path: '/b', depth: 1, isOpen: null },
+  ]);
+});
+
+test('a folded folder hides all that is below it, and the root never folds', () => {
+  expect(treeRows(map, () => false).map(({ path }) => path)).toEqual(['/', '/a', '/a b', '/b']);
+});

@@ -1,0 +1,207 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { startShareSession } from '../../../core/capture/session';
+import { createMemoryPorts } from '../../../platform/memory/ports';
+import ShareRoot from '../../../ShareRoot';
+import { openCore, press, see, storedIn, type } from '../../../testing/interfaceApp';
+import { photo, reachPhase, shareOf } from '../../../testing/shares';
+
+const SUNSET = { name: 'Sunset.png', content: photo(1) };
+const SKIPPED = 'Skipped – already saved';
+
+function present(session, presentation = 'overlay') {
+  const onClosed = jest.fn();
+  render(<ShareRoot session={session} onClosed={onClosed} presentation={presentation} />);
+  return { onClosed, closed: () => waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1)) };
+}
+
+/** As on Android, where the app's core runs behind the sheet. */
+const share = ({ app, ports }, items) => present(app.openShare(shareOf(ports, items)));
+
+/** As on iOS, where the sheet has only the shared folder. */
+const shareInExtension = (ports, items) =>
+  present(startShareSession(ports, shareOf(ports, items)), 'extension');
+
+const openSilent = (options = {}) =>
+  openCore({ ...options, settings: { silentMode: true, ...options.settings } });
+
+test('acceptance check 2: duplicate skipped', async () => {
+  const core = await openSilent({ files: { '/Inbox/Sunset.png': SUNSET.content } });
+  share(core, [SUNSET]);
+  await see(SKIPPED);
+  expect(storedIn(core.ports)).toEqual(['/Inbox/Sunset.png']);
+});
+
+test('acceptance check 2: duplicate skipped, with the app never opened between the shares', async () => {
+  const { app, ports } = await openSilent();
+  await app.close();
+
+  const first = shareInExtension(ports, [SUNSET]);
+  await see('Saved to /Inbox');
+  await see('It shows in Files once you next open Share Capture.');
+  await first.closed();
+  const second = shareInExtension(ports, [SUNSET]);
+  await see(SKIPPED);
+  await second.closed();
+  expect(storedIn(ports)).toEqual([]);
+
+  await openCore({ ports });
+  expect(storedIn(ports)).toEqual(['/Inbox/Sunset.png']);
+});
+
+test('acceptance check 3: duplicate renamed', async () => {
+  const core = await openSilent({
+    files: { '/Inbox/Sunset.png': SUNSET.content },
+    settings: { duplicatePolicy: 'rename' },
+  });
+  share(core, [SUNSET]);
+  await see('Saved to /Inbox');
+  expect(storedIn(core.ports)).toEqual(['/Inbox/Sunset (2).png', '/Inbox/Sunset.png']);
+});
+
+test('acceptance check 4: folder pick', async () => {
+  const core = await openCore({ files: { '/Receipts/': '' } });
+  const { closed } = share(core, [{ name: 'Coffee.pdf', content: '%PDF-1.4' }]);
+  expect(await screen.findByRole('radio', { name: '/Inbox' })).toBeChecked();
+  await press('/Receipts', 'radio');
+  await press('Save');
+  await see('Saved to /Receipts');
+  await closed();
+  expect(storedIn(core.ports)).toEqual(['/Receipts/Coffee.pdf']);
+});
+
+test('it names the count and the types, and Cancel keeps nothing', async () => {
+  const core = await openCore();
+  const items = [SUNSET, { name: 'b.png', content: photo(2) }, { url: 'https://example.com/' }];
+  const { closed } = share(core, items);
+  await see('Save 3 items');
+  await see('2 photos, 1 link');
+  await press('Cancel');
+  await closed();
+  await core.app.completeJobs();
+  expect(storedIn(core.ports)).toEqual([]);
+  expect(storedIn(core.ports, '/shared/jobs')).toEqual([]);
+});
+
+test("Android's back button cancels", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const core = await openCore();
+  const { closed } = share(core, [SUNSET]);
+  await see('Save 1 item');
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  await closed();
+  expect(storedIn(core.ports)).toEqual([]);
+});
+
+test('New folder checks the name, and the folder is made only by Save', async () => {
+  const core = await openCore({ files: { '/Inbox/Trips/': '' } });
+  share(core, [SUNSET]);
+  await press('New folder');
+  await type('Name', 'a:b');
+  await see('A name cannot contain "/" or ":"');
+  await type('Name', 'TRIPS');
+  await press('Create');
+  await see('An item with this name already exists');
+  await type('Name', ' Lisbon ');
+  await press('Create');
+  expect(await screen.findByRole('radio', { name: '/Inbox/Lisbon' })).toBeChecked();
+  expect(await core.app.api.listFolders()).not.toContain('/Inbox/Lisbon');
+
+  await press('Save');
+  await see('Saved to /Inbox/Lisbon');
+  expect(storedIn(core.ports)).toEqual(['/Inbox/Lisbon/Sunset.png']);
+});
+
+test('a large tree starts folded, and unfolds on request', async () => {
+  const folders = Array.from({ length: 50 }, (_, index) => [`/Archive/${index}/`, '']);
+  share(await openCore({ files: Object.fromEntries(folders) }), [SUNSET]);
+  await see('Archive');
+  expect(screen.queryByRole('radio', { name: '/Archive/0' })).toBeNull();
+  await press('Show folders in /Archive');
+  expect(screen.getByRole('radio', { name: '/Archive/0' })).toBeEnabled();
+});
+
+test('short space shows the message, and Retry saves once there is room', async () => {
+  const core = await openSilent();
+  core.ports.files.capacity = core.ports.files.usedBytes + 100;
+  share(core, [SUNSET]);
+  await see('Not enough storage');
+  expect(storedIn(core.ports)).toEqual([]);
+
+  core.ports.files.capacity = Infinity;
+  await press('Retry');
+  await see('Saved to /Inbox');
+  expect(storedIn(core.ports)).toEqual(['/Inbox/Sunset.png']);
+});
+
+test('a mixed result is counted, and Retry repeats only what failed', async () => {
+  const core = await openSilent({ files: { '/old.txt': 'old' } });
+  const locked = { name: 'locked.txt' };
+  share(core, [SUNSET, { name: 'again.txt', content: 'old' }, locked]);
+  await see('1 saved to /Inbox, 1 skipped, 1 failed');
+  await see('locked.txt');
+  await see('The item cannot be read');
+
+  locked.content = 'now readable';
+  await press('Retry');
+  await see('2 saved to /Inbox, 1 skipped');
+  expect(storedIn(core.ports)).toEqual(['/Inbox/Sunset.png', '/Inbox/locked.txt', '/old.txt']);
+});
+
+test('long work shows how far it has come', async () => {
+  const { app, ports } = await openSilent();
+  const slow = shareOf(ports, [SUNSET, { name: 'b.png', content: photo(2) }]);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const copy = async (uri, to) => slow.copy(uri, to).then(() => uri === 'test:1' && held);
+  present(app.openShare({ ...slow, copy }));
+  await see('2 of 2');
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+  release();
+  await see('Saved to /Inbox');
+});
+
+describe('closing', () => {
+  async function presentFinished(items) {
+    const { app, ports } = await openSilent();
+    const session = app.openShare(shareOf(ports, items));
+    await reachPhase(session, 'finished');
+    jest.useFakeTimers();
+    return present(session);
+  }
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  afterEach(() => jest.useRealTimers());
+
+  test('the sheet closes itself after 1.5 s', async () => {
+    const { onClosed } = await presentFinished([SUNSET]);
+    await wait(1499);
+    expect(onClosed).not.toHaveBeenCalled();
+    await wait(1);
+    expect(onClosed).toHaveBeenCalledTimes(1);
+  });
+
+  test('after a failure it waits for Close', async () => {
+    const { onClosed } = await presentFinished([{ name: 'locked.txt' }]);
+    await wait(60_000);
+    expect(onClosed).not.toHaveBeenCalled();
+    await press('Close');
+    expect(onClosed).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('no text in the iOS extension follows the system size, which it cannot read there', async () => {
+  const scaled = () =>
+    screen.root
+      .findAll(({ type: host }) => host === 'Text' || host === 'TextInput')
+      .filter((node) => node.type === 'TextInput' || node.children.some((part) => part.trim?.()))
+      .filter(({ props }) => props.allowFontScaling !== false)
+      .map(({ children }) => children);
+  shareInExtension(createMemoryPorts(), [SUNSET]);
+  await see('Save 1 item');
+  expect(scaled()).toEqual([]);
+  await press('New folder');
+  await type('Name', '.hidden');
+  await see('A name cannot start with "."');
+  expect(scaled()).toEqual([]);
+});

@@ -1,0 +1,156 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { eventually, withBrowser } from './harness';
+
+const { samples, start } = withBrowser();
+
+const SKIPPED = 'Skipped – already saved';
+
+async function startSilent(options?) {
+  const user = await start(options);
+  await user.choose('switch', /^Silent mode/);
+  return user;
+}
+
+async function sharePhoto(user, verdict) {
+  await user.drop({ files: [user.app.outside('Sunset.jpg', samples.photo)] });
+  await user.verdict(verdict);
+}
+
+test('the main job: a photo is saved, skipped the second time, and fetched by rclone', async () => {
+  const user = await start();
+  for (const verdict of ['Saved to /Inbox', SKIPPED]) {
+    await user.drop({ files: [user.app.outside('Sunset.jpg', samples.photo)] });
+    await user.see('1 photo');
+    await user.button('Save').click();
+    await user.verdict(verdict);
+  }
+  expect(user.list('Inbox')).toEqual(['Sunset.jpg']);
+
+  const server = await user.startServer();
+  const rclone = (...args) => execFileSync('rclone', ['--config', '', ...args]);
+  const pass = String(rclone('obscure', '--', server.password)).trim();
+  const flags = ['--webdav-url', server.url, '--webdav-user', server.user, `--webdav-pass=${pass}`];
+  expect(rclone('cat', ':webdav:Inbox/Sunset.jpg', ...flags).equals(samples.photo)).toBe(true);
+});
+
+test('acceptance check 1: silent capture', async () => {
+  const user = await startSilent();
+  await sharePhoto(user, 'Saved to /Inbox');
+  await user.open('Inbox');
+  await user.row('Sunset.jpg').waitFor();
+  expect(user.read('Inbox/Sunset.jpg').equals(samples.photo)).toBe(true);
+});
+
+test('acceptance check 2: duplicate skipped', async () => {
+  const user = await startSilent();
+  await sharePhoto(user, 'Saved to /Inbox');
+  await sharePhoto(user, SKIPPED);
+  expect(user.list('Inbox')).toEqual(['Sunset.jpg']);
+});
+
+test('acceptance check 3: duplicate renamed', async () => {
+  const user = await startSilent();
+  await user.choose('radio', /^Rename/);
+  await sharePhoto(user, 'Saved to /Inbox');
+  await sharePhoto(user, 'Saved to /Inbox');
+  expect(user.list('Inbox')).toEqual(['Sunset (2).jpg', 'Sunset.jpg']);
+});
+
+test('acceptance check 4: folder pick', async () => {
+  const user = await start({ files: { 'Receipts/': '' } });
+  await user.drop({ files: [user.app.outside('Coffee.pdf', samples.pdf)] });
+  await user.page.getByRole('radio', { name: '/Inbox', checked: true }).waitFor();
+  await user.page.getByRole('radio', { name: '/Receipts' }).click();
+  await user.button('Save').click();
+  await user.verdict('Saved to /Receipts');
+  expect(user.read('Receipts/Coffee.pdf').equals(samples.pdf)).toBe(true);
+});
+
+test('acceptance check 5: link capture', async () => {
+  const url = 'https://example.com/page?a=1&b=2';
+  const user = await startSilent();
+  await user.drop({ data: { 'text/uri-list': url, 'text/plain': url } });
+  await user.verdict('Saved to /Inbox');
+
+  const names = user.list('Inbox');
+  expect(names).toEqual([expect.stringMatching(/^example\.com \d{4}-\d\d-\d\d \d{4}\.webloc$/)]);
+  await user.open('Inbox');
+  await user.open(names[0]);
+  await user.see(url);
+  await user.page.evaluate(() => (window.open = (opened) => void (window.opened = opened)));
+  await user.button('Open').click();
+  expect(await user.page.evaluate(() => window.opened)).toBe(url);
+});
+
+test('acceptance check 12: empty state', async () => {
+  const user = await startSilent();
+  await user.see('Nothing here yet. Share something to the app from any other app.');
+  expect(user.list('')).toEqual([]);
+  await sharePhoto(user, 'Saved to /Inbox');
+  await user.row('Inbox').waitFor();
+  expect(user.list('')).toEqual(['Inbox']);
+});
+
+test('pasted text is saved, but not text pasted into a field', async () => {
+  const user = await startSilent();
+  await user.page.context().grantPermissions(['clipboard-write']);
+  await user.page.evaluate(() => navigator.clipboard.writeText('Milch, хлеб, 卵'));
+
+  await user.add('New folder');
+  await user.page.getByRole('textbox').press('ControlOrMeta+v');
+  await user.button('Create').click();
+  await user.row('Milch, хлеб, 卵').waitFor();
+  expect(user.list('')).toEqual(['Milch, хлеб, 卵']);
+
+  await user.page.keyboard.press('ControlOrMeta+v');
+  await user.verdict('Saved to /Inbox');
+  expect(String(user.read('Inbox/Milch, хлеб, 卵.txt'))).toBe('Milch, хлеб, 卵');
+});
+
+test('Import from Files saves into the open folder without asking', async () => {
+  const user = await start({ files: { 'Docs/': '' } });
+  const big = randomBytes(20_000_000);
+  await user.open('Docs');
+  const [chooser] = await Promise.all([
+    user.page.waitForEvent('filechooser'),
+    user.add('Import from Files'),
+  ]);
+  await chooser.setFiles([user.app.outside('big.bin', big), user.app.outside('empty.txt', '')]);
+  await user.verdict('Saved to /Docs');
+  expect(user.list('Docs')).toEqual(['big.bin', 'empty.txt']);
+  expect(user.read('Docs/big.bin').equals(big)).toBe(true);
+});
+
+test('a dropped folder fails alone, and says what to do', async () => {
+  const user = await startSilent();
+  await user.drop({ files: [user.app.outside('Trip/', ''), user.app.outside('a.txt', 'a')] });
+  await user.see('1 saved to /Inbox, 1 failed');
+  await user.see('A folder cannot be saved. Drop the files inside it.');
+  expect(user.list('Inbox')).toEqual(['a.txt']);
+});
+
+test('a file: link cannot bring in a file from this computer', async () => {
+  const user = await startSilent();
+  const link = `file://${user.app.outside('private.txt', 'secret')}`;
+  await user.page.evaluate((text) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.setData('text/uri-list', text);
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  }, link);
+  await user.see('A file: link cannot be saved. Drop the file itself.');
+  expect(existsSync(join(user.app.library, 'Inbox'))).toBe(false);
+});
+
+test('Retry saves a share once what stood in its way has gone', async () => {
+  const user = await startSilent({ files: { Inbox: 'a file where the folder should be' } });
+  await user.drop({ files: [user.app.outside('a.txt', 'a')] });
+  await user.button('Retry').waitFor();
+  rmSync(join(user.app.library, 'Inbox'));
+  await user.button('Retry').click();
+  await user.verdict('Saved to /Inbox');
+  await eventually(() => expect(user.list('Inbox')).toEqual(['a.txt']));
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '../App';
+import { openApp } from '../core/app/openApp';
+import { connect } from '../platform/connect';
+import { createMemoryPorts } from '../platform/memory/ports';
+import { useFeedback } from '../stores/feedback';
+import { shareOf } from './shares';
+
+export const ROOT_FOLDER = '/local/files';
+
+const opened = [];
+
+afterEach(async () => {
+  await Promise.all(opened.splice(0).map((app) => app.close()));
+  useFeedback.setState(useFeedback.getInitialState());
+  jest.clearAllMocks();
+});
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export const see = (text) => screen.findByText(text);
+export const openTab = (name) => press(name);
+export const openEntry = async (name) => fireEvent.press(await screen.findByText(name));
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function chooseAction(name, action) {
+  await press(`Actions for ${name}`);
+  await press(action, 'menuitem');
+}
+
+export async function chooseAddAction(label) {
+  await press('Add');
+  // Paper hides the pressable label from screen readers, and names the row around it instead.
+  fireEvent.press(screen.getByText(label, { hidden: true }));
+}
+
+/** The paths of the files that storage holds. */
+export const storedIn = (ports, root = ROOT_FOLDER) => ports.files.paths(root);
+
+/** Opens the real core over memory ports. In `files`, a path that ends with "/" is a folder. */
+export async function openCore({
+  files = {},
+  settings = {},
+  ports = createMemoryPorts({ realTimers: true }),
+} = {}) {
+  for (const [path, content] of Object.entries(files)) {
+    if (path.endsWith('/')) await ports.files.makeFolder(ROOT_FOLDER + path.slice(0, -1));
+    else ports.files.put(ROOT_FOLDER + path, content);
+  }
+  const app = await openApp(ports);
+  opened.push(app);
+  await app.api.updateSettings(settings);
+  await app.api.refresh();
+  return { app, ports };
+}
+
+/** Renders the whole app over `openCore`, with the system's own pickers and menus as spies. */
+export async function launch(options?) {
+  const { app, ports } = await openCore(options);
+  const listeners = new Set();
+  const share = (items, folder?) =>
+    act(async () => {
+      const session = app.openShare(shareOf(ports, items, folder ? 'import' : 'share'), folder);
+      listeners.forEach((listener) => listener(session));
+    });
+  const host = {
+    api: app.api,
+    getState: app.getState,
+    subscribe: app.subscribe,
+    onShare(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    fileUri: async (path) => `file://${await app.locate(path)}`,
+    importFiles: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    openSystemSettings: jest.fn(async () => {}),
+  };
+  connect.mockResolvedValue(host);
+  render(<App />);
+  await screen.findByRole('button', { name: 'Add' });
+  return { app, ports, host, share, stored: () => storedIn(ports) };
+}
