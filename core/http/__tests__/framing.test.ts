@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sendRequest, until, basic } from '../../../testing/httpClient';
 import { AUTHORIZATION, headOf, startHttp } from '../../../testing/httpEcho';

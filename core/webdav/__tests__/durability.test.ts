@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryPorts } from '../../../platform/memory/ports';
 import { createMemorySockets } from '../../../platform/memory/sockets';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { until } from '../../../testing/httpClient';
 import { AUTHORIZATION } from '../../../testing/httpEcho';

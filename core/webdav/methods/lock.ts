@@ -3,7 +3,6 @@ import { HttpError } from '../../http/errors';
 import type { HttpResponse, RequestHead } from '../../http/types';
 import { requirePrecondition } from '../conditions';
 import { depthOf } from '../depth';
-import { existingEntry } from '../entries';
 import type { Exchange, MethodHandler } from '../exchange';
 import { lockTokenIn, parseIfHeader } from '../ifHeader';
 import { receiveFile } from '../receiveFile';
@@ -55,12 +54,13 @@ async function createEmptyFile(exchange: Exchange): Promise<boolean> {
   }
 }
 
+/** Also for a path that has gone, as it has while an editor saves by renaming. */
 async function refresh(exchange: Exchange): Promise<HttpResponse> {
   const token = lockTokenIn(parseIfHeader(exchange.request.headers.get('if')));
   if (!token) throw new HttpError(400, 'LOCK needs a body, or the token of a lock to refresh');
-  const entry = await existingEntry(exchange);
+  const entry = await exchange.library.stat(exchange.path);
   await requirePrecondition(exchange, entry);
-  return xmlResponse(200, lockXml(exchange, token, null, entry.isFolder));
+  return xmlResponse(200, lockXml(exchange, token, null, entry?.isFolder ?? false));
 }
 
 export const lock: MethodHandler = async (exchange) => {
@@ -77,7 +77,6 @@ export const lock: MethodHandler = async (exchange) => {
   return { ...response, headers: { ...response.headers, 'Lock-Token': `<${token}>` } };
 };
 
-/** Also for a path that has gone: editors unlock a file after moving it aside. */
 export const unlock: MethodHandler = async ({ request }) => {
   if (!request.headers.get('lock-token')) throw new HttpError(400, 'UNLOCK needs a Lock-Token');
   return { status: 204 };

@@ -14,7 +14,7 @@ import { SCRIPT } from './script';
 import { STYLE } from './style';
 
 const SYMBOLS = `<svg display="none">
-<symbol id="folder" viewBox="0 0 24 24"><path fill="context-stroke" d="M3 5h6l2 3h10v11H3z"/></symbol>
+<symbol id="folder" viewBox="0 0 24 24"><path fill="currentColor" d="M3 5h6l2 3h10v11H3z"/></symbol>
 <symbol id="file" viewBox="0 0 24 24"><path d="M5 3h9l5 5v13H5zM14 3v5h5"/></symbol>
 <symbol id="send" viewBox="0 0 24 24"><path d="M12 15V4M7 9l5-5 5 5M4 15v5h16v-5"/></symbol>
 </svg>`;
@@ -56,7 +56,7 @@ function opening(path: string, nonce: string): string {
 <html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${titleOf(path)} – Share Capture</title><link rel="icon" href="data:,">
-<style nonce="${nonce}">${STYLE}</style></head>
+<style>${STYLE}</style></head>
 <body data-folder="${hrefOf(path, true)}">${SYMBOLS}
 <header><div><h1>Share Capture</h1><button id="upload">${icon('send')}Upload</button>
 <input id="picker" type="file" multiple hidden></div></header>
@@ -84,7 +84,7 @@ export async function folderPage(exchange: Exchange): Promise<HttpResponse> {
       'Content-Type': 'text/html; charset=utf-8',
       'Cache-Control': 'no-store',
       'Content-Security-Policy':
-        `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'nonce-${nonce}'; ` +
+        `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'unsafe-inline'; ` +
         "connect-src 'self'; img-src data:; base-uri 'none'; form-action 'none'",
     },
     body: streamText(page, ports.clock),

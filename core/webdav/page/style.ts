@@ -18,13 +18,13 @@ header { background: var(--panel); border-bottom: 1px solid var(--line); }
 header > div, main { max-width: 60rem; margin: 0 auto; }
 header > div { display: flex; align-items: center; gap: 16px; padding: 10px 16px; }
 h1 { flex: 1; margin: 0; font-size: 1.25rem; font-weight: 500; }
-svg { flex: none; width: 28px; height: 28px; fill: none; stroke: ${BRAND}; stroke-width: 2;
-  stroke-linecap: round; stroke-linejoin: round; }
+svg { flex: none; width: 28px; height: 28px; color: ${BRAND}; fill: none; stroke: currentColor;
+  stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 button { display: flex; align-items: center; gap: 8px; min-height: 44px; padding: 0 20px 0 16px;
   border: 0; border-radius: 22px; background: ${BRAND}; color: ${ON_BRAND}; font: inherit;
   font-weight: 600; cursor: pointer; }
 button:hover, button:active { filter: brightness(1.08); }
-button svg { width: 20px; height: 20px; stroke: currentColor; }
+button svg { width: 20px; height: 20px; color: inherit; }
 :focus-visible { outline: 2px solid var(--text); outline-offset: -2px; }
 nav { display: flex; flex-wrap: wrap; align-items: center; padding: 4px 8px; color: var(--quietText); }
 nav a, nav b { min-width: 44px; padding: 11px 8px; overflow-wrap: anywhere; }
@@ -48,7 +48,11 @@ p { margin: 0; padding: 24px 16px; color: var(--quietText); text-align: center; 
   gap: 2px 16px; padding: 6px 0; overflow-wrap: anywhere; }
 #uploads .saved { color: var(--success); }
 #uploads .failed { color: var(--error); }
-progress { width: 100%; accent-color: ${BRAND}; }
+progress { appearance: none; width: 100%; height: 6px; margin: 4px 0; overflow: hidden; border: 0;
+  border-radius: 3px; background: var(--line); }
+::-webkit-progress-bar { background: none; }
+::-webkit-progress-value { background: ${BRAND}; }
+::-moz-progress-bar { background: ${BRAND}; }
 @media (min-width: 720px) {
   #files a { grid-template-columns: 28px 1fr 6rem 9rem; min-height: 52px; }
   #files svg, #files bdi { grid-area: auto; }
