@@ -3,6 +3,7 @@ import { createServer, type AddressInfo, type Socket } from 'node:net';
 
 import { AppError, messageOf } from '../../core/errors';
 import type { Connection, ListenOptions, SocketsPort } from '../../core/ports';
+import { noteSpentBytes } from './garbage';
 
 function connectionOf(socket: Socket): Connection {
   const blockedWrites: (() => void)[] = [];
@@ -17,6 +18,7 @@ function connectionOf(socket: Socket): Connection {
       socket.cork();
       for (const part of parts) socket.write(part);
       socket.uncork();
+      for (const part of parts) noteSpentBytes(part.length);
       if (socket.writableNeedDrain && socket.writableLength > 0) {
         await new Promise<void>((resolve) => blockedWrites.push(resolve));
       }
@@ -32,7 +34,10 @@ function accept(socket: Socket, options: ListenOptions): void {
   // 'close' follows every error, and is all that core needs to know.
   socket.on('error', () => {});
   const events = options.onConnection(connectionOf(socket));
-  socket.on('data', (bytes: Uint8Array) => events.onData(bytes));
+  socket.on('data', (bytes: Uint8Array) => {
+    events.onData(bytes);
+    noteSpentBytes(bytes.length);
+  });
   socket.on('end', () => events.onEnd());
   socket.on('close', () => events.onClose());
 }
