@@ -5,8 +5,6 @@ import { MAX_SILENCE_MS } from './limits';
 const PAUSE_AT_BYTES = 512 * 1024;
 // A tiny chunk costs far more memory than its bytes.
 const MIN_CHUNK_COST = 1024;
-// Closing on a peer that is still sending resets the connection, and it may lose the response.
-const LINGER_MS = 5000;
 
 const costOf = (chunk: Uint8Array) => Math.max(chunk.length, MIN_CHUNK_COST);
 
@@ -83,13 +81,16 @@ export class Wire implements ConnectionEvents {
     this.waitingSinceMs = null;
   }
 
-  /** Closes once the output is sent, throwing away whatever still arrives. */
-  end(): void {
+  /**
+   * Closes once the output is sent, or after `patienceMs`. Input is read and thrown away meanwhile:
+   * unread bytes would reset the connection, and the peer could lose the response.
+   */
+  end(patienceMs = MAX_SILENCE_MS): void {
     if (this.isClosed) return;
     this.dropInput();
     this.setPaused(false);
     this.cancelTimer();
-    this.cancelTimer = this.clock.after(LINGER_MS, () => this.destroy());
+    this.cancelTimer = this.clock.after(patienceMs, () => this.destroy());
     this.connection.end();
   }
 

@@ -21,6 +21,8 @@ interface Client {
   grant: Grant | null;
 }
 
+// Short, because these connections count against no limit.
+const TURN_AWAY_MS = 1000;
 const TOO_MANY = refusal(503, 'Too many connections', { 'Retry-After': '1' });
 
 /** The oldest stranger of the address that has the most, so that a flood pushes out only itself. */
@@ -61,7 +63,7 @@ export function createHttpServer(service: Service, authenticate: Authenticator):
 
   async function turnAway(wire: Wire): Promise<void> {
     await writeResponse(wire, TOO_MANY, { nowMs: service.clock.now(), isLast: true });
-    wire.end();
+    wire.end(TURN_AWAY_MS);
   }
 
   return {

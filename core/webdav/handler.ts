@@ -73,7 +73,8 @@ async function dispatch(request: HttpRequest, surroundings: Surroundings): Promi
   const handler = METHODS.get(request.method);
   if (!handler) throw new HttpError(405, 'This method is not supported');
   const path = handler === options && request.target === '*' ? ROOT : pathOf(request.target);
-  return handler({ ...surroundings, request, path });
+  const { library, policy, ports } = surroundings;
+  return handler({ request, path, library, policy, ports });
 }
 
 /** The WebDAV layer: a function from an authenticated request to its response. Never rejects. */
@@ -87,11 +88,9 @@ export function createWebDavHandler(getSurroundings: () => Surroundings): Reques
     }
     if (request.method !== 'GET' && request.method !== 'HEAD') return response;
     // Embedding sends no Origin. On refusals too, so that no page learns which files exist.
-    const headers = {
-      ...response.headers,
-      'Cross-Origin-Resource-Policy': 'same-origin',
-      'X-Frame-Options': 'DENY',
-    };
-    return { ...response, headers };
+    response.headers ??= {};
+    response.headers['Cross-Origin-Resource-Policy'] = 'same-origin';
+    response.headers['X-Frame-Options'] = 'DENY';
+    return response;
   };
 }

@@ -17,11 +17,10 @@ function guard(stream: ResponseStream, grant: Grant): ResponseStream {
 /** Runs a handler so that a new password also stops an upload or download that is under way. */
 export async function whileGranted(
   grant: Grant,
-  request: HttpRequest,
+  { method, target, headers, body }: HttpRequest,
   handle: RequestHandler,
 ): Promise<HttpResponse> {
-  const response = await handle({ ...request, body: guard(request.body, grant) });
-  return typeof response.body === 'object'
-    ? { ...response, body: guard(response.body, grant) }
-    : response;
+  const response = await handle({ method, target, headers, body: guard(body, grant) });
+  if (typeof response.body === 'object') response.body = guard(response.body, grant);
+  return response;
 }
