@@ -20,10 +20,10 @@ const BY_NATIVE_CODE: Partial<Record<string, [ErrorCode, string]>> = {
   EPRIVATE: ['forbidden', PRIVATE_STORAGE],
 };
 
-// expo-file-system passes on the system's sentence and no code.
-const FULL_DISK = /No space left on device|isn.t enough space|out of space/;
+// expo-file-system and async-storage pass on the system's sentence and no code.
+const FULL_DISK = /No space left on device|isn.t enough space|out of space|disk is full/;
 // Expo wraps each failure in the name of the call, and on iOS adds a class name and a source line.
-const WRAPPING = /^[^]*Caused by: (\w+: )?| \(at [^()]+\)$/g;
+const WRAPPING = /^([^]*Caused by: )?(E[A-Z]+: |[\w.]+Exception: )?| \(at [^()]+\)$/g;
 
 export function toAppError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;

@@ -33,7 +33,7 @@ async function serve() {
   });
   await app.api.startServer();
   const { server, settings, serverPassword } = app.getState();
-  if (server.status !== 'running') throw new Error(server.error);
+  if (server.status !== 'running') throw new Error(server.reason);
   console.log(`WebDAV: ${server.url}\nUser: ${settings.serverUser}\nPassword: ${serverPassword}`);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close().then(() => process.exit(0)));

@@ -1,0 +1,209 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { join } from 'node:path';
+
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
+import { parse } from 'plist';
+
+import { temporaryFolder } from '../../testing/cli';
+
+const ROOT = join(__dirname, '../..');
+const APP = 'ShareCapture';
+const EXTENSION = 'ShareCaptureShareExtension';
+const APP_ID = 'org.example.mine';
+
+const project = temporaryFolder();
+const read = (path: string) => fs.readFileSync(join(project, path), 'utf8');
+const readPlist = (path: string) => parse(read(`ios/${path}`)) as any;
+const node = (...args: string[]) =>
+  execFileSync(process.execPath, args, { cwd: project, encoding: 'utf8' });
+
+beforeAll(() => {
+  for (const path of ['package.json', 'assets', 'modules', 'plugins']) {
+    fs.cpSync(join(ROOT, path), join(project, path), { recursive: true });
+  }
+  // The one edit that the building guide asks for.
+  const config = fs.readFileSync(join(ROOT, 'app.config.js'), 'utf8');
+  fs.writeFileSync(
+    join(project, 'app.config.js'),
+    config.replace(/(APP_ID = )'.*'/, `$1'${APP_ID}'`),
+  );
+  fs.symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'));
+  node(join(ROOT, 'scripts/expo.js'), 'prebuild', '--no-install');
+});
+
+function autolinked(platform: string) {
+  const found = node(
+    require.resolve('expo/bin/autolinking'),
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  );
+  return JSON.parse(found).modules.find((module) => module.packageName === 'capture-native');
+}
+
+describe('iOS', () => {
+  function settingsOf(targetName: string) {
+    const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+    const [, target] = IOSConfig.Target.findNativeTargetByName(xcode, targetName);
+    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
+      xcode,
+      target.buildConfigurationList,
+    );
+    return configurations.map(([, { buildSettings }]) => buildSettings);
+  }
+
+  it("builds the extension for the app's iOS version, on iPhone and iPad", () => {
+    const [app] = settingsOf(APP);
+    const expected = {
+      IPHONEOS_DEPLOYMENT_TARGET: app.IPHONEOS_DEPLOYMENT_TARGET,
+      TARGETED_DEVICE_FAMILY: '"1,2"',
+      PRODUCT_BUNDLE_IDENTIFIER: `"${APP_ID}.ShareExtension"`,
+    };
+    expect(Number(app.IPHONEOS_DEPLOYMENT_TARGET)).toBeGreaterThanOrEqual(16.4);
+    expect(app.TARGETED_DEVICE_FAMILY).toBe('"1,2"');
+    expect(settingsOf(EXTENSION)).toMatchObject([expected, expected]);
+  });
+
+  it('offers the extension for all five kinds, many at once', () => {
+    const info = readPlist(`${EXTENSION}/Info.plist`);
+    const rule = info.NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
+    expect(info.CFBundleDisplayName).toBe('Share Capture');
+    expect(rule).toMatchObject({
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationDictionaryVersion: 2,
+    });
+    for (const kind of ['Image', 'Movie', 'File', 'WebURL', 'Attachments']) {
+      expect(rule[`NSExtensionActivationSupports${kind}WithMaxCount`]).toBeGreaterThanOrEqual(1000);
+    }
+  });
+
+  it("replaces the library's intake with ours", () => {
+    const controller = 'ShareExtensionViewController.swift';
+    expect(read(`ios/${EXTENSION}/${controller}`)).toBe(read(`plugins/ios/${controller}`));
+  });
+
+  it.each([APP, EXTENSION])('puts %s in the App Group', (target) => {
+    const entitlements = readPlist(`${target}/${target}.entitlements`);
+    expect(entitlements['com.apple.security.application-groups']).toEqual([`group.${APP_ID}`]);
+    expect(readPlist(`${target}/Info.plist`).AppGroup).toBe(`group.${APP_ID}`);
+  });
+
+  it('shows Documents in Files and over USB, and the container in iCloud Drive', () => {
+    expect(readPlist(`${APP}/Info.plist`)).toMatchObject({
+      UIFileSharingEnabled: true,
+      LSSupportsOpeningDocumentsInPlace: true,
+      NSUbiquitousContainers: {
+        [`iCloud.${APP_ID}`]: { NSUbiquitousContainerIsDocumentScopePublic: true },
+      },
+    });
+    expect(readPlist(`${APP}/${APP}.entitlements`)).toMatchObject({
+      'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${APP_ID}`],
+    });
+  });
+
+  it('asks for the local network and nothing else', () => {
+    const keys = [APP, EXTENSION].flatMap((target) =>
+      Object.keys(readPlist(`${target}/Info.plist`)),
+    );
+    expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ]);
+  });
+
+  it('uses scenes', () => {
+    const { UISceneConfigurations } = readPlist(`${APP}/Info.plist`).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+  });
+
+  it('links into the extension the modules that the sheet calls, and not the viewers', () => {
+    const excluded = JSON.parse(/exclude = (\[.*\])/.exec(read('ios/Podfile'))[1]);
+    const needed = ['capture-native', 'expo-asset', 'expo-crypto', 'expo-file-system'];
+    expect(needed.filter((name) => excluded.includes(name))).toEqual([]);
+    expect(excluded).toEqual(expect.arrayContaining(['expo-image', 'expo-video']));
+    expect(autolinked('apple').pods).toMatchObject([{ podName: 'CaptureNative' }]);
+  });
+});
+
+describe('Android', () => {
+  const readManifest = async () =>
+    (
+      await AndroidConfig.Manifest.readAndroidManifestAsync(
+        join(project, 'android/app/src/main/AndroidManifest.xml'),
+      )
+    ).manifest;
+
+  it('receives SEND and SEND_MULTIPLE of any type in the share activity', async () => {
+    const [application] = (await readManifest()).application;
+    const activity = application.activity.find(({ $ }) =>
+      $['android:name'].endsWith('.ShareActivity'),
+    );
+    expect(activity.$['android:exported']).toBe('true');
+    expect(activity['intent-filter']).toMatchObject(
+      ['SEND', 'SEND_MULTIPLE'].map((action) => ({
+        action: [{ $: { 'android:name': `android.intent.action.${action}` } }],
+        category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
+        data: [{ $: { 'android:mimeType': '*/*' } }],
+      })),
+    );
+    const source = 'modules/capture-native/android/src/main';
+    expect(read(`${source}/java/${activity.$['android:name'].replaceAll('.', '/')}.kt`)).toContain(
+      'class ShareActivity',
+    );
+    expect(read(`${source}/res/values/styles.xml`)).toContain(
+      `"${activity.$['android:theme'].replace('@style/', '')}"`,
+    );
+  });
+
+  it('has backup off', async () => {
+    expect((await readManifest()).application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('keeps no photo or storage permission, its own or one merged in from a library', async () => {
+    const own = (await readManifest())['uses-permission'].map(({ $ }) => $);
+    const removed = own
+      .filter((entry) => entry['tools:node'] === 'remove')
+      .map((entry) => entry['android:name']);
+    const { dependencies } = JSON.parse(read('package.json'));
+    const ofLibraries = Object.keys(dependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter((path) => fs.existsSync(join(project, path)))
+      .flatMap((path) =>
+        [...read(path).matchAll(/<uses-permission\s+android:name="([^"]+)"/g)].map(
+          (match) => match[1],
+        ),
+      );
+    const kept = [...own.map((entry) => entry['android:name']), ...ofLibraries].filter(
+      (name) => !removed.includes(name),
+    );
+    expect(
+      [...new Set(kept)].map((name) => name.replace('android.permission.', '')).sort(),
+    ).toEqual(['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET', 'WAKE_LOCK']);
+  });
+
+  it("raises async-storage's cap", () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=1024$/m);
+  });
+
+  it('links the module and its activity listener', () => {
+    expect(autolinked('android').projects).toMatchObject([
+      { packages: ['expo.modules.capturenative.CaptureNativePackage'] },
+    ]);
+    expect(read('android/app/build.gradle')).toContain(`applicationId '${APP_ID}'`);
+  });
+});
+
+it.each(fs.readdirSync(join(ROOT, 'patches')))(
+  '%s is applied to the installed library',
+  (patch) => {
+    const file = join(ROOT, 'patches', patch);
+    const library = `node_modules/${patch.split('+')[0]}`;
+    // A copy, because git will not follow the link to node_modules.
+    const copy = temporaryFolder();
+    fs.cpSync(join(ROOT, library), join(copy, library), { recursive: true });
+    expect(() =>
+      execFileSync('git', ['apply', '--reverse', '--check', file], { cwd: copy, stdio: 'pipe' }),
+    ).not.toThrow();
+  },
+);
