@@ -27,6 +27,7 @@ export function ActionButton({ label, onPress, emphasis = 'quiet', isBusy, ...re
       {...rest}
       {...looks[emphasis]}
       accessibilityLabel={label}
+      style={[styles.button, rest.style]}
       contentStyle={styles.content}
       loading={isBusy}
       onPress={isBusy ? undefined : () => onPress()}
@@ -42,6 +43,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  button: { borderRadius: TOUCH_TARGET / 2 },
   content: { minHeight: TOUCH_TARGET },
   row: {
     flexDirection: 'row',

@@ -11,13 +11,13 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
   return (
     <ScrollView contentContainerStyle={[styles.page, isWide && styles.wide]}>
       <View style={column}>{first}</View>
-      {second && <View style={column}>{second}</View>}
+      <View style={column}>{second}</View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { paddingBottom: 24 },
+  page: { flexGrow: 1, paddingBottom: 24 },
   wide: { flexDirection: 'row', justifyContent: 'center', gap: GUTTER },
   column: { flex: 1, maxWidth: 560 },
 });

@@ -52,5 +52,5 @@ export function Pending({ query: { error, reload } }: { query: QueryResult<unkno
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 32, gap: 16 },
   disc: { padding: 22, borderRadius: 44 },
-  message: { ...common.centredText, maxWidth: 320 },
+  message: { ...common.centredText, width: '100%', maxWidth: 320 },
 });

@@ -40,7 +40,7 @@ export function PromptForm(props: PromptProps) {
   }
 
   return (
-    <ScrollView style={styles.form} keyboardShouldPersistTaps="handled">
+    <ScrollView style={common.snug} keyboardShouldPersistTaps="handled">
       <Label variant="titleLarge" role="heading" style={common.cardBody}>
         {title}
       </Label>
@@ -86,7 +86,6 @@ export function PromptForm(props: PromptProps) {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 0 },
   note: { marginHorizontal: 24, marginTop: 4 },
   field: { marginHorizontal: 24, marginTop: 16 },
   error: { marginHorizontal: 24, minHeight: 24, marginBottom: -12 },

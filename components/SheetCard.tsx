@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_WIDTH } from '../constants/layout';
@@ -7,45 +13,55 @@ import { useBackPress } from '../hooks/useBackPress';
 import { useIsWide } from '../hooks/useIsWide';
 import { usePalette } from '../styles/theme';
 
+const DIALOG_MARGIN = 24;
+
 export interface SheetFrameProps {
+  /** None may set `flexGrow`: on a phone, though not in a browser, that stretches the card. */
   children: ReactNode;
   onBack(): void;
 }
 
-/**
- * A card over a scrim: at the bottom of a phone, in the middle of a tablet. A tap beside it does
- * nothing, so that a slip of the thumb cannot drop a share or a typed name.
- */
-export function SheetCard({ children, onBack }: SheetFrameProps) {
+interface Props extends SheetFrameProps {
+  /** In the middle of a phone too. */
+  isDialog?: boolean;
+  /** Left out where a slip of the thumb would drop a share or a typed name. */
+  onTapOutside?(): void;
+}
+
+/** A card over a scrim, clear of the keyboard: at the bottom of a phone, in the middle of a tablet. */
+export function SheetCard({ children, onBack, isDialog, onTapOutside }: Props) {
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  const width = Math.min(CARD_WIDTH, useWindowDimensions().width - 2 * DIALOG_MARGIN);
+  const isCentred = useIsWide() || isDialog;
   useBackPress(onBack);
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+    <KeyboardAvoidingView behavior="padding" aria-modal style={StyleSheet.absoluteFill}>
       <Pressable
         accessible={false}
         tabIndex={-1}
+        onPress={onTapOutside}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />
+      <View style={{ height: top + 12 }} />
       <View
         role="dialog"
-        aria-modal
         onAccessibilityEscape={onBack}
         style={[
           styles.card,
           { backgroundColor: palette.raised },
-          isWide ? styles.centred : [styles.docked, { paddingBottom: bottom }],
+          isCentred ? [styles.centred, { width }] : [styles.docked, { paddingBottom: bottom }],
         ]}
       >
         {children}
       </View>
+      {isCentred && <View style={{ height: bottom + 12 }} />}
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: 'auto', maxHeight: '90%', borderRadius: 24, overflow: 'hidden' },
+  card: { marginTop: 'auto', flexShrink: 1, borderRadius: 24, overflow: 'hidden' },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  centred: { marginBottom: 'auto', alignSelf: 'center', width: CARD_WIDTH },
+  centred: { marginBottom: 'auto', alignSelf: 'center' },
 });

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-import { CARD_WIDTH } from '../constants/layout';
-import { useBackPress } from '../hooks/useBackPress';
 import { useTask } from '../hooks/useTask';
 import { common } from '../styles/common';
-import { usePalette } from '../styles/theme';
 import { ActionButton, ButtonRow } from './ActionButton';
 import { Label } from './Label';
+import { SheetCard } from './SheetCard';
 
 interface FrameProps {
   children: ReactNode;
@@ -17,32 +15,18 @@ interface FrameProps {
   isForm?: boolean;
 }
 
-/** Shows while it is mounted, and stays above the keyboard. */
+/** Shows while it is mounted. */
 export function DialogFrame({ children, onClose, isForm }: FrameProps) {
-  const backgroundColor = usePalette().raised;
-  useBackPress(onClose);
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View role="dialog" style={common.fill}>
-          <Modal
-            visible
-            dismissable={!isForm}
-            dismissableBackButton
-            onDismiss={onClose}
-            overlayAccessibilityLabel="Dismiss"
-            style={styles.around}
-            contentContainerStyle={[styles.card, { backgroundColor }]}
-          >
-            {children}
-          </Modal>
-        </View>
-      </KeyboardAvoidingView>
+      <SheetCard isDialog onBack={onClose} onTapOutside={isForm ? undefined : onClose}>
+        {children}
+      </SheetCard>
     </Portal>
   );
 }
 
-export function DialogTitle({ children }: { children: string }) {
+function DialogTitle({ children }: { children: string }) {
   return (
     <Label variant="titleLarge" role="heading" numberOfLines={3} style={styles.title}>
       {children}
@@ -99,8 +83,6 @@ export function ConfirmDialog(props: ConfirmProps) {
 }
 
 const styles = StyleSheet.create({
-  around: { alignItems: 'center', paddingHorizontal: 24, paddingVertical: 8 },
-  card: { width: '100%', maxWidth: CARD_WIDTH, maxHeight: '100%', borderRadius: 24 },
   title: { ...common.cardBody, marginBottom: 12 },
   body: { flexGrow: 0, paddingHorizontal: 24 },
 });

@@ -34,7 +34,7 @@ export function Row({ icon, title, detail, trailing, disabled, ...pressable }: R
           {detail && <Label tone="quietText">{detail}</Label>}
         </View>
         {/* The row itself is the control; this only pictures its state. */}
-        <View aria-hidden style={styles.picture}>
+        <View aria-hidden style={[styles.picture, disabled && styles.dimmed]}>
           {trailing}
         </View>
       </View>
@@ -101,5 +101,6 @@ export function Section({ title, children }: { title: string; children: ReactNod
 const styles = StyleSheet.create({
   row: { ...common.row, ...common.gutters, minHeight: 52, paddingVertical: 10, gap: GUTTER },
   picture: { pointerEvents: 'none' },
+  dimmed: { opacity: 0.4 },
   heading: { ...common.gutters, paddingTop: 20, paddingBottom: 4 },
 });

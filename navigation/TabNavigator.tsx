@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Icon } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ROOT } from '../core/library/paths';
 import { FolderScreen } from '../screens/FolderScreen';
@@ -15,6 +16,8 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const Files = createStackNavigator<FilesParams>();
 const Server = createStackNavigator<ServerParams>();
 const Settings = createStackNavigator<SettingsParams>();
+
+const TAB_BAR_HEIGHT = 56;
 
 // Each screen draws its own top bar.
 const NO_HEADER = { headerShown: false };
@@ -66,20 +69,18 @@ function tab(title: string, icon: string) {
 
 export function TabNavigator() {
   const tabBarInactiveTintColor = usePalette().quietText;
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
       screenOptions={{
         ...NO_HEADER,
         tabBarInactiveTintColor,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 14, flexShrink: 0 },
+        tabBarLabelStyle: { fontSize: 12 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
       <Tabs.Screen name="FilesTab" component={FilesStack} options={tab('Files', 'folder')} />
-      <Tabs.Screen
-        name="ServerTab"
-        component={ServerStack}
-        options={tab('Server', 'server-network')}
-      />
+      <Tabs.Screen name="ServerTab" component={ServerStack} options={tab('Server', 'server')} />
       <Tabs.Screen name="SettingsTab" component={SettingsStack} options={tab('Settings', 'cog')} />
     </Tabs.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
 
 import { ActionButton, ButtonRow } from '../components/ActionButton';
 import { countOf } from '../components/countOf';
@@ -13,6 +14,7 @@ import type { PickerPurpose, RootParams } from '../navigation/types';
 import { useAppState, useHost } from '../stores/connection';
 import { reportOutcome } from '../stores/feedback';
 import { endSelection } from '../stores/selection';
+import { common } from '../styles/common';
 
 interface PickerProps {
   folders: string[];
@@ -88,7 +90,9 @@ export function FolderPickerScreen({
     <SheetCard onBack={close}>
       {!query.data ? (
         <>
-          <Pending query={query} />
+          <ScrollView style={common.snug}>
+            <Pending query={query} />
+          </ScrollView>
           <ButtonRow>
             <ActionButton label="Cancel" onPress={close} />
           </ButtonRow>

@@ -27,8 +27,9 @@ export function PreviewScreen({ navigation, route }: TabScreenProps<FilesParams,
   const isWide = useIsWide();
   const kind = kindOfFile(nameOf(path));
   const isMedia = kind === 'image' || kind === 'video' || kind === 'pdf';
-  // On a phone, content that can use the whole screen gets it.
-  const [isInfoShown, setIsInfoShown] = useState(isWide || !(isMedia || kind === 'text'));
+  const hasPreview = isMedia || kind === 'text' || kind === 'link';
+  // On a phone, the content gets the whole screen.
+  const [isInfoShown, setIsInfoShown] = useState(isWide || !hasPreview);
   const share = () => attempt(host.shareFile(path));
 
   return (

@@ -8,8 +8,7 @@ import { ServerSwitch } from '../components/server/ServerSwitch';
 import { StatusChip } from '../components/server/StatusChip';
 import { useAppState } from '../stores/connection';
 
-const WHILE_OFF =
-  'While the server runs, its address and password show here. No cable or cloud is needed.';
+const WHILE_OFF = 'Turn the server on to see the address and password for your computer.';
 
 export function ServerScreen() {
   const status = useAppState(({ server }) => server.status);
@@ -20,17 +19,15 @@ export function ServerScreen() {
         first={
           <>
             <ServerSwitch />
-            {url ? (
+            {url && (
               <>
                 <Credentials url={url} />
                 <ConnectionHelp url={url} />
               </>
-            ) : (
-              <Placeholder icon="laptop" message={WHILE_OFF} />
             )}
           </>
         }
-        second={url && <RecentRequests />}
+        second={url ? <RecentRequests /> : <Placeholder icon="laptop" message={WHILE_OFF} />}
       />
     </Screen>
   );

@@ -6,7 +6,8 @@ export const MONO_FONT = 'SpaceMono';
 
 export const common = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  /** A scroll view that is no taller than its content. */
+  snug: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   centredText: { textAlign: 'center' },
   mono: { fontFamily: MONO_FONT, fontWeight: 'normal', letterSpacing: 0 },

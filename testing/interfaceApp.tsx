@@ -18,8 +18,9 @@ afterEach(async () => {
 });
 
 export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  // The last one is in front, where a dialog repeats a label of the screen behind it.
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 export const see = (text) => screen.findByText(text);

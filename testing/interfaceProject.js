@@ -9,6 +9,11 @@ module.exports = {
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/interfaceSetup.tsx'],
+  // Its source, as Metro takes it: the compiled copy has lost its worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   // These ship as ES modules only.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { BRAND } from '../../constants/palette';
 import type { Entry } from '../../core/library/types';
 import type { QueryResult } from '../../hooks/useLibraryQuery';
 import { useRowLayout } from '../../hooks/useRowLayout';
+import { useSettings } from '../../hooks/useSettings';
 import { useHost } from '../../stores/connection';
 import { attempt } from '../../stores/feedback';
 import { Pending, Placeholder } from '../Placeholder';
@@ -21,6 +22,10 @@ export function EntryList({ listing, ...handlers }: Props) {
   const { height, getItemLayout } = useRowLayout(44, 20);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  const list = useRef<FlatList>(null);
+  const { sortKey, sortAsc } = useSettings().settings;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sortKey, sortAsc]);
+
   function refresh() {
     setIsRefreshing(true);
     attempt(
@@ -33,6 +38,7 @@ export function EntryList({ listing, ...handlers }: Props) {
 
   return (
     <FlatList
+      ref={list}
       testID="entries"
       data={listing.data}
       keyExtractor={({ path }) => path}

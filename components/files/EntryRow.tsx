@@ -29,12 +29,12 @@ function Row({ entry, height, isSelecting, onOpen, onAction }: Props) {
   const isSelected = useSelection(({ paths }) => paths.has(entry.path));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // A browser ends a drag with a click, which must not open the entry.
-  const wasDragged = useRef(false);
+  const isMoving = useRef(false);
   const openMenu = () => setIsMenuOpen(true);
 
   function press() {
-    if (wasDragged.current) wasDragged.current = false;
-    else if (isSelecting) toggleSelected(entry.path);
+    if (isMoving.current) return;
+    if (isSelecting) toggleSelected(entry.path);
     else onOpen(entry);
   }
 
@@ -42,7 +42,7 @@ function Row({ entry, height, isSelecting, onOpen, onAction }: Props) {
     <View testID="entry">
       <SwipeForActions
         isEnabled={!isSelecting}
-        onStart={() => (wasDragged.current = true)}
+        onMoving={(moving) => (isMoving.current = moving)}
         onSwiped={openMenu}
       >
         <View style={{ height, backgroundColor: isSelected ? palette.selected : palette.page }}>
@@ -50,7 +50,6 @@ function Row({ entry, height, isSelecting, onOpen, onAction }: Props) {
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelecting ? isSelected : undefined}
             aria-label={`${entry.name}, ${entry.isFolder ? 'folder, ' : ''}${captionOf(entry)}`}
-            onPressIn={() => (wasDragged.current = false)}
             onPress={press}
             onLongPress={isSelecting ? undefined : openMenu}
             style={common.fill}

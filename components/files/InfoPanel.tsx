@@ -34,7 +34,7 @@ function Fact({ name, value, isCode }: { name: string; value?: string; isCode?: 
 export function InfoPanel({ path, style }: { path: string; style?: ViewStyle }) {
   const { data: facts, error } = useLibraryQuery(readFacts, path);
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={style}>
+    <ScrollView style={common.snug} contentContainerStyle={style}>
       {error !== undefined && <Label tone="error">{error}</Label>}
       {!facts && error === undefined && <Loading />}
       {facts && (
@@ -57,7 +57,6 @@ export function InfoPanel({ path, style }: { path: string; style?: ViewStyle }) 
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0 },
   fact: { flexDirection: 'row', gap: 12, paddingVertical: 5 },
   name: { minWidth: 72 },
 });

@@ -9,7 +9,8 @@ const PANEL_WIDTH = 80;
 
 interface Props {
   isEnabled: boolean;
-  onStart(): void;
+  /** True from the start of a drag until the row is back in place. */
+  onMoving(isMoving: boolean): void;
   onSwiped(): void;
   children: ReactNode;
 }
@@ -23,7 +24,7 @@ function renderPanel() {
 }
 
 /** A swipe to the left asks for the row's menu, and the row springs back. */
-export function SwipeForActions({ isEnabled, onStart, onSwiped, children }: Props) {
+export function SwipeForActions({ isEnabled, onMoving, onSwiped, children }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
@@ -33,7 +34,8 @@ export function SwipeForActions({ isEnabled, onStart, onSwiped, children }: Prop
       // A swipe to the right stays free for going back.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       renderRightActions={renderPanel}
-      onSwipeableOpenStartDrag={onStart}
+      onSwipeableOpenStartDrag={() => onMoving(true)}
+      onSwipeableClose={() => onMoving(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onSwiped();

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { useTask } from '../../hooks/useTask';
 import { common } from '../../styles/common';
@@ -51,12 +52,14 @@ export function FolderChooser(props: Props) {
           {task.error ?? subtitle}
         </Label>
       </View>
+      <Divider />
       <FolderTree
         folders={known}
         chosen={chosen}
         isDisabled={props.isDisabled}
         onChoose={setChosen}
       />
+      <Divider />
       <ButtonRow>
         <ActionButton
           label="New folder"
@@ -78,6 +81,6 @@ export function FolderChooser(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2 },
+  heading: { gap: 2, paddingBottom: 16 },
   apart: { marginEnd: 'auto' },
 });

@@ -41,7 +41,7 @@ export function FolderRow({ row, height, isChosen, isDisabled, onChoose, onToggl
             variant="bodyLarge"
             tone={isDisabled ? 'outline' : 'text'}
             numberOfLines={1}
-            style={common.shrink}
+            style={common.fill}
           >
             {folderTitle(row.path)}
           </Label>

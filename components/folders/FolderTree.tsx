@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { isWithin, parentOf } from '../../core/library/paths';
 import { useRowLayout } from '../../hooks/useRowLayout';
-import { usePalette } from '../../styles/theme';
 import { FolderRow } from './FolderRow';
 import { mapFolders, treeRows } from './treeRows';
 
@@ -18,7 +17,6 @@ interface Props {
 }
 
 export function FolderTree({ folders, chosen, isDisabled, onChoose }: Props) {
-  const palette = usePalette();
   const { height, getItemLayout } = useRowLayout(24, 24);
   const list = useRef<FlatList>(null);
   const hasRevealed = useRef(false);
@@ -50,7 +48,7 @@ export function FolderTree({ folders, chosen, isDisabled, onChoose }: Props) {
       getItemLayout={getItemLayout}
       initialNumToRender={16}
       onLayout={revealChosen}
-      style={[styles.list, { borderColor: palette.line }]}
+      style={styles.list}
       renderItem={({ item }) => (
         <FolderRow
           row={item}
@@ -66,5 +64,5 @@ export function FolderTree({ folders, chosen, isDisabled, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { marginTop: 16, borderTopWidth: 1, borderBottomWidth: 1 },
+  list: { flexGrow: 0, marginBottom: 'auto' },
 });

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { common } from '../../styles/common';
 import { Label } from '../Label';
@@ -13,10 +13,12 @@ interface Props {
 
 /** One layout for progress and verdict, so that the sheet does not jump between them. */
 export function SheetStatus({ symbol, message, note, children }: Props) {
+  // The sheet may be gone before a screen reader's user has found the verdict.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View style={styles.status}>
       <View style={styles.symbol}>{symbol}</View>
-      <Label variant="titleLarge" role="alert" numberOfLines={4} style={common.centredText}>
+      <Label variant="titleLarge" role="alert" numberOfLines={4} style={styles.message}>
         {message}
       </Label>
       {children}
@@ -30,6 +32,7 @@ export function SheetStatus({ symbol, message, note, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 28, gap: 10 },
+  status: { marginVertical: 'auto', alignItems: 'center', padding: 24, gap: 10 },
+  message: { ...common.centredText, fontSize: 19, lineHeight: 26 },
   symbol: { height: 56, justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { eventually, withBrowser } from './harness';
@@ -123,6 +123,23 @@ test('Import from Files saves into the open folder without asking', async () => 
   await user.verdict('Saved to /Docs');
   expect(user.list('Docs')).toEqual(['big.bin', 'empty.txt']);
   expect(user.read('Docs/big.bin').equals(big)).toBe(true);
+});
+
+test.each([
+  ['Cancel', (user) => user.button('Cancel').click()],
+  ['closing the page', (user) => user.page.close()],
+])('%s while files are arriving leaves nothing behind', async (_, leave) => {
+  const user = await start();
+  const staged = () =>
+    readdirSync(user.app.home, { recursive: true }).filter((path) => /jobs[/\\]/.test(path));
+  // Never answered, so the upload hangs.
+  await user.page.route('**/upload?*', () => {});
+  await user.drop({ files: [user.app.outside('a.txt', 'a')] });
+  await user.see('Receiving…');
+  await eventually(() => expect(staged()).not.toEqual([]));
+  await leave(user);
+  await eventually(() => expect(staged()).toEqual([]));
+  expect(user.list('')).toEqual([]);
 });
 
 test('a dropped folder fails alone, and says what to do', async () => {

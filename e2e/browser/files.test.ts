@@ -47,6 +47,13 @@ test('a swipe and a long press each open the menu, and neither opens the file', 
   await rename.waitFor();
   await mouse.up();
   expect(await user.button('Back').count()).toBe(0);
+
+  await rename.click({ trial: true });
+  await keyboard.press('Escape');
+  await eventually(async () => {
+    await user.open('a.txt');
+    expect(await user.button('Back').count()).toBe(1);
+  });
 });
 
 test('a long folder scrolls to its end with few rows drawn, and keeps its sort after a reload', async () => {
@@ -62,6 +69,7 @@ test('a long folder scrolls to its end with few rows drawn, and keeps its sort a
   await user.button('Sort: Name, ascending').click();
   await user.page.getByRole('menuitem', { name: 'Name' }).click();
   await user.button('Sort: Name, descending').waitFor();
+  await user.row('500.txt').waitFor();
   await user.page.reload();
   expect(await user.page.getByTestId('entry').first().textContent()).toContain('500.txt');
 });

@@ -32,6 +32,8 @@ export function listenForOffers(onOffers: (offers: Offer[]) => void, signal: Abo
     event.preventDefault();
     onOffers(offersIn(transfer));
   };
+  // The page's own pictures and text are not something to share with it.
+  window.addEventListener('dragstart', (event) => event.preventDefault(), { signal });
   window.addEventListener('dragover', (event) => event.preventDefault(), { signal });
   window.addEventListener('drop', (event) => take(event, event.dataTransfer), { signal });
   window.addEventListener('paste', (event) => take(event, event.clipboardData), { signal });

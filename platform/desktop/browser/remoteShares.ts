@@ -15,7 +15,7 @@ const ignore = () => undefined;
 
 /** The page's side of share sessions, which run in Node. */
 export class RemoteShares {
-  private readonly files = new Map<string, OfferedFile>();
+  private readonly files = new Map<string, OfferedFile & { signal: AbortSignal }>();
   private readonly sheets = new Map<string, StoreApi<SheetState>>();
 
   constructor(
@@ -27,7 +27,10 @@ export class RemoteShares {
 
   async open(offers: Offer[], folder?: string): Promise<ShareSession> {
     const id = crypto.randomUUID();
-    const items = offers.map((offer, index) => this.itemFor(offer, `upload:${id}/${index}`));
+    const uploads = new AbortController();
+    const items = offers.map((offer, index) =>
+      this.itemFor(offer, `upload:${id}/${index}`, uploads.signal),
+    );
     const sheet = createStore<SheetState>(() => ({
       phase: 'receiving',
       progress: { done: 0, total: items.length, itemFraction: null },
@@ -41,7 +44,10 @@ export class RemoteShares {
       retry: () => this.host.retryShare(id).catch(ignore),
       close: () => {
         this.sheets.delete(id);
-        return this.host.closeShare(id).catch(ignore);
+        return this.host
+          .closeShare(id)
+          .catch(ignore)
+          .finally(() => uploads.abort());
       },
     };
   }
@@ -52,19 +58,17 @@ export class RemoteShares {
 
   async send(uri: string, ticket: string): Promise<void> {
     const offer = this.files.get(uri);
-    if (offer?.isFolder) throw new Error('A folder cannot be saved. Drop the files inside it.');
+    if (!offer) throw new Error('The browser no longer has this file');
+    if (offer.isFolder) throw new Error('A folder cannot be saved. Drop the files inside it.');
     // The browser streams a File from disk.
-    const response =
-      offer &&
-      (await fetch(hostUrl(ROUTES.upload, { ticket }), { method: 'PUT', body: offer.file }).catch(
-        ignore,
-      ));
+    const request = { method: 'PUT', body: offer.file, signal: offer.signal };
+    const response = await fetch(hostUrl(ROUTES.upload, { ticket }), request).catch(() => null);
     if (!response?.ok) throw new Error('The browser could not read this file');
   }
 
-  private itemFor(offer: Offer, uri: string): SharedItem {
+  private itemFor(offer: Offer, uri: string, signal: AbortSignal): SharedItem {
     if (!('file' in offer)) return offer;
-    this.files.set(uri, offer);
+    this.files.set(uri, { ...offer, signal });
     const { name, type, size } = offer.file;
     return { kind: kindOf(offer.file), uri, suggestedName: name, mimeType: type || null, size };
   }
