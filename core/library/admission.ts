@@ -16,19 +16,24 @@ import type { Admission, CaptureRequest, StagedFile, UploadRequest } from './typ
 
 const GUESSES = 256;
 
+function isPlainlyNew({ checksums, survey }: Context, file: StagedFile): boolean {
+  return file.size === 0 || (!survey.launching && !checksums.mightHold(file));
+}
+
 async function findDuplicate(
-  { checksums, survey }: Context,
+  context: Context,
   file: StagedFile,
   isIgnored: (path: string) => boolean,
   pass: 'first' | 'locked',
 ): Promise<Copy | null> {
-  if (file.size === 0) return null;
+  if (isPlainlyNew(context, file)) return null;
+  const { checksums, survey } = context;
   const isThorough = pass === 'first';
   const search = { accept: (path: string) => !isIgnored(path), isThorough };
   try {
     const indexed = await checksums.findCopy(file, { ...search, guesses: 0 });
     if (indexed || pass === 'locked') return indexed;
-    await survey.launched;
+    await survey.launching;
     return await checksums.findCopy(file, { ...search, guesses: GUESSES });
   } catch {
     // A copy that cannot be read is no reason to give up this one.
@@ -102,48 +107,74 @@ async function leaveAlias(context: Context, file: StagedFile, target: Found, ori
   return aliasEntry(alias, original.path);
 }
 
+async function weighUpload(
+  context: Context,
+  file: StagedFile,
+  request: UploadRequest,
+  target: Found,
+  pass: 'first' | 'locked',
+) {
+  requireUploadable(target, request);
+  const isExempt = file.size === 0 || isScratch(target.path);
+  const holds = await compare(context, target, file, pass === 'first');
+  const mayAlias = !isExempt && (holds === 'nothing' || holds === 'placeholder');
+  const duplicate = mayAlias ? await findDuplicate(context, file, isScratch, pass) : null;
+  const decision = decide({
+    policy: request.policy,
+    isDuplicate: duplicate !== null,
+    target: { holds, isExempt, isEditorSave: request.isEditorSave ?? false },
+  });
+  return { decision, duplicate, destroysContent: holds === 'different' };
+}
+
+async function commitUpload(
+  context: Context,
+  file: StagedFile,
+  request: UploadRequest,
+  target: Found,
+  isFlushed: boolean,
+): Promise<Admission> {
+  const weighed = await weighUpload(context, file, request, target, 'locked');
+  const { decision, duplicate } = weighed;
+  if (target.entry && (decision === 'skip' || decision === 'leave-unchanged')) {
+    return { outcome: decision === 'skip' ? 'skipped' : 'unchanged', entry: target.entry };
+  }
+  if (duplicate && decision === 'alias') {
+    return { outcome: 'skipped', entry: await leaveAlias(context, file, target, duplicate) };
+  }
+  if (decision === 'save-suffixed') {
+    const path = await freePath(context, parentOf(target.path), nameOf(target.path));
+    const stat = await placeFile(context, file, vacant(path));
+    return { outcome: 'renamed', entry: entryOf(path, stat) };
+  }
+  if (weighed.destroysContent && !isFlushed) await context.files.flush(file.location);
+  const stat = await placeFile(context, file, target);
+  if (file.size === 0 && !target.entry) {
+    context.tables.placeholders.set({ path: target.path, modifiedMs: stat.modifiedMs });
+  }
+  const outcome = decision === 'replace' ? 'replaced' : 'saved';
+  return { outcome, entry: entryOf(target.path, stat) };
+}
+
 export async function uploadFile(
   context: Context,
   file: StagedFile,
   request: UploadRequest,
 ): Promise<Admission> {
-  context.survey.noteUse();
-  const isExempt = file.size === 0 || isScratch(request.path);
-  const weigh = async (target: Found, pass: 'first' | 'locked') => {
-    requireUploadable(target, request);
-    const holds = await compare(context, target, file, pass === 'first');
-    const mayAlias = !isExempt && (holds === 'nothing' || holds === 'placeholder');
-    const duplicate = mayAlias ? await findDuplicate(context, file, isScratch, pass) : null;
-    const decision = decide({
-      policy: request.policy,
-      isDuplicate: duplicate !== null,
-      target: { holds, isExempt, isEditorSave: request.isEditorSave ?? false },
-    });
-    return { decision, duplicate, destroysContent: holds === 'different' };
-  };
-
-  const expected = await weigh(await find(context, request.path), 'first');
-  if (expected.destroysContent) await context.files.flush(file.location);
-  return context.lock.runExclusive(async () => {
+  const { lock, files, survey } = context;
+  survey.noteUse();
+  // Most uploads are new content for a new path, and need no first search.
+  const direct = await lock.runExclusive(async () => {
+    if (!isPlainlyNew(context, file)) return null;
     const target = await findLocked(context, request.path);
-    const { decision, duplicate, destroysContent } = await weigh(target, 'locked');
-    if (target.entry && (decision === 'skip' || decision === 'leave-unchanged')) {
-      return { outcome: decision === 'skip' ? 'skipped' : 'unchanged', entry: target.entry };
-    }
-    if (duplicate && decision === 'alias') {
-      return { outcome: 'skipped', entry: await leaveAlias(context, file, target, duplicate) };
-    }
-    if (decision === 'save-suffixed') {
-      const path = await freePath(context, parentOf(target.path), nameOf(target.path));
-      const stat = await placeFile(context, file, vacant(path));
-      return { outcome: 'renamed', entry: entryOf(path, stat) };
-    }
-    if (destroysContent && !expected.destroysContent) await context.files.flush(file.location);
-    const stat = await placeFile(context, file, target);
-    if (file.size === 0 && !target.entry) {
-      context.tables.placeholders.set({ path: target.path, modifiedMs: stat.modifiedMs });
-    }
-    const outcome = decision === 'replace' ? 'replaced' : 'saved';
-    return { outcome, entry: entryOf(target.path, stat) };
+    return target.entry?.size ? null : commitUpload(context, file, request, target, false);
   });
+  if (direct) return direct;
+
+  const expected = await find(context, request.path);
+  const { destroysContent } = await weighUpload(context, file, request, expected, 'first');
+  if (destroysContent) await files.flush(file.location);
+  return lock.runExclusive(async () =>
+    commitUpload(context, file, request, await findLocked(context, request.path), destroysContent),
+  );
 }

@@ -73,6 +73,11 @@ export class Checksums {
     return measured?.sha256 ?? null;
   }
 
+  /** False when no file that is known of can have this content. It looks at no disk. */
+  mightHold({ sha256, size }: Content): boolean {
+    return this.tables.index.hasKey(sha256) || this.tables.unhashed.hasKey(String(size));
+  }
+
   /** The first real file that has this content now. */
   async findCopy({ sha256, size }: Content, search: CopySearch = {}): Promise<Copy | null> {
     const { index, unhashed } = this.tables;

@@ -32,9 +32,11 @@ export class Disk {
     return this.names.get(folder)?.spellingOf(name);
   }
 
-  async namesIn(folder: string): Promise<FolderNames> {
+  /** `justSeen`, a stat of the folder that the caller has at hand, usually saves another. */
+  async namesIn(folder: string, justSeen?: FileStat | null): Promise<FolderNames> {
     const known = this.names.get(folder);
     if (known) {
+      if (justSeen?.modifiedMs === known.modifiedMs) return known;
       const changesBefore = this.changesBegun;
       const wasChanging = this.isChanging;
       const stat = await this.stat(folder);
@@ -113,7 +115,9 @@ export class Disk {
     isFolder: boolean,
     apply: () => Promise<void>,
   ): Promise<void> {
-    const parents = new Set([added, removed].flatMap((path) => (path ? parentOf(path) : [])));
+    const parents = new Set<string>();
+    if (added) parents.add(parentOf(added));
+    if (removed) parents.add(parentOf(removed));
     for (const parent of parents) {
       const known = this.names.get(parent);
       if (known && known.modifiedMs !== (await this.stat(parent))?.modifiedMs) {

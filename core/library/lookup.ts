@@ -37,16 +37,15 @@ export function notFound(path: string): AppError {
   return new AppError('not-found', `${path} no longer exists`);
 }
 
-async function findChild({ disk, tables }: Context, folder: string, name: string): Promise<Place> {
-  const remembered = disk.rememberedSpelling(folder, name);
-  if (remembered !== undefined) {
-    const path = childPath(folder, remembered);
-    const stat = await disk.stat(path);
-    if (stat) return { path, stat, parent: 'folder' };
-  }
+async function findChild(
+  { disk, tables }: Context,
+  folder: string,
+  name: string,
+  folderStat?: FileStat | null,
+): Promise<Place> {
   // Read before the disk and after it, as an alias and a file can swap places meanwhile.
   const aliasBefore = tables.aliases.get(childPath(folder, name));
-  const spelling = (await disk.namesIn(folder)).spellingOf(name) ?? name;
+  const spelling = (await disk.namesIn(folder, folderStat)).spellingOf(name) ?? name;
   let path = childPath(folder, spelling);
   let stat = await disk.stat(path);
   if (!stat && spelling !== name) {
@@ -57,34 +56,39 @@ async function findChild({ disk, tables }: Context, folder: string, name: string
   return { path: alias?.path ?? path, stat, alias, parent: 'folder' };
 }
 
-/** Looks at each step of the path, so no link is ever followed. */
-export async function lookUp(context: Context, path: string): Promise<Place> {
-  const [first, ...rest] = segmentsOf(path);
-  if (first === undefined) {
-    await context.disk.namesIn(ROOT);
-    const stat = await context.disk.stat(ROOT);
-    return { path: ROOT, stat: stat && { ...stat, kind: 'folder', size: 0 }, parent: 'folder' };
-  }
-  let place = refuseLink(await findChild(context, ROOT, first));
-  for (const name of rest) {
-    const below = { path: childPath(place.path, name), stat: null };
-    if (place.stat?.kind === 'folder') {
-      try {
-        place = refuseLink(await findChild(context, place.path, name));
-      } catch (error) {
-        if (!hasCode(error, 'not-found')) throw error;
-        place = { ...below, parent: 'missing' };
-      }
-    } else {
-      place = { ...below, parent: isTaken(place) || place.parent === 'file' ? 'file' : 'missing' };
-    }
-  }
-  return place;
+async function rootPlace({ disk }: Context): Promise<Place> {
+  await disk.namesIn(ROOT);
+  const stat = await disk.stat(ROOT);
+  return { path: ROOT, stat: stat && { ...stat, kind: 'folder', size: 0 }, parent: 'folder' };
 }
 
-function refuseLink(place: Place): Place {
-  if (place.stat?.kind !== 'other') return place;
-  throw new AppError('forbidden', `${place.path} is a link or a device, which is never followed`);
+/** Looks at each step of the path, so no link is ever followed. */
+export async function lookUp(context: Context, path: string): Promise<Place> {
+  const { disk } = context;
+  let place: Place | undefined;
+  for (const name of segmentsOf(path)) {
+    const folder = place?.path ?? ROOT;
+    if (place && place.stat?.kind !== 'folder') {
+      const parent = isTaken(place) || place.parent === 'file' ? 'file' : 'missing';
+      place = { path: childPath(folder, name), stat: null, parent };
+      continue;
+    }
+    const remembered = disk.rememberedSpelling(folder, name);
+    const guess = childPath(folder, remembered ?? name);
+    const stat = remembered === undefined ? null : await disk.stat(guess);
+    try {
+      place = stat
+        ? { path: guess, stat, parent: 'folder' }
+        : await findChild(context, folder, name, place?.stat);
+    } catch (error) {
+      if (!hasCode(error, 'not-found')) throw error;
+      place = { path: childPath(folder, name), stat: null, parent: 'missing' };
+    }
+    if (place.stat?.kind === 'other') {
+      throw new AppError('forbidden', `${place.path} is a link or a device, and is never followed`);
+    }
+  }
+  return place ?? rootPlace(context);
 }
 
 /** Rejects unless something new can be made at this place. */

@@ -97,12 +97,10 @@ export async function openLibrary(
       .catch(() => undefined);
     void survey.hashQuietly();
   };
-  const scan = () => survey.scan().catch(() => false);
-  survey.launched = scan();
 
   return {
-    ready: tidyAfter(survey.launched),
-    catchUp: () => tidyAfter(scan()),
+    ready: tidyAfter(survey.launch()),
+    catchUp: () => tidyAfter(survey.scan().catch(() => false)),
     stat: async (path) => (await find(context, path)).entry,
     list: (path) => listFolder(context, path),
     open: (path) => openFile(context, path),

@@ -20,6 +20,7 @@ export class PathTable<Row extends { path: string }> {
   }
 
   get(path: string): Row | undefined {
+    if (this.byFolder.size === 0) return undefined;
     return this.byFolder.get(parentOf(path))?.get(this.slotOf(path));
   }
 

@@ -64,7 +64,8 @@ export async function placeFile(
   await disk.bringIn(location, target.path, false);
   checksums.record(target.path, stat, sha256);
   tables.placeholders.delete(target.path);
-  await dropAliases(context, tables.aliases.within(target.path, false));
+  const overtaken = tables.aliases.get(target.path);
+  if (overtaken) await dropAliases(context, [overtaken]);
   return stat;
 }
 

@@ -18,36 +18,42 @@ export interface Found extends Place {
 
 const READ_ATTEMPTS = 3;
 
+function describeReal({ path, stat, alias, parent }: Place): Found {
+  const source = stat?.kind === 'file' ? { path, stat } : null;
+  return { path, stat, alias, parent, entry: stat && entryOf(path, stat), source };
+}
+
 async function describe(context: Context, place: Place): Promise<Found> {
-  const { path, stat, alias } = place;
-  if (stat) {
-    const source = stat.kind === 'file' ? { path, stat } : null;
-    return { ...place, entry: entryOf(path, stat), source };
-  }
-  const source = alias ? await originalOf(context, alias).catch(() => null) : null;
-  return { ...place, entry: alias && source ? aliasEntry(alias, source.path) : null, source };
+  const found = describeReal(place);
+  if (!place.alias) return found;
+  found.source = await originalOf(context, place.alias).catch(() => null);
+  found.entry = found.source && aliasEntry(place.alias, found.source.path);
+  return found;
 }
 
 /** What is at a path, for a caller that holds the lock. */
 export async function findLocked(context: Context, path: string): Promise<Found> {
-  const found = await describe(context, await lookUp(context, path));
-  if (!found.alias || found.entry) return found;
-  await repairAliases(context, [found.alias]);
+  const place = await lookUp(context, path);
+  if (!place.alias) return describeReal(place);
+  const found = await describe(context, place);
+  if (found.entry) return found;
+  await repairAliases(context, [place.alias]);
   return describe(context, await lookUp(context, path));
 }
 
 /** What is at a path. It takes the lock only when an alias needs repair. */
 export async function find(context: Context, path: string): Promise<Found> {
-  const found = await describe(context, await lookUp(context, path));
-  if (!found.alias || found.entry) return found;
-  return context.lock.runExclusive(() => findLocked(context, path));
+  const place = await lookUp(context, path);
+  if (!place.alias) return describeReal(place);
+  const found = await describe(context, place);
+  return found.entry ? found : context.lock.runExclusive(() => findLocked(context, path));
 }
 
 /** Like `find`, for a file whose bytes are about to be read. */
 export async function findBytes(
   context: Context,
   path: string,
-): Promise<Found & { entry: Entry; source: Copy }> {
+): Promise<{ entry: Entry; source: Copy; alias?: Alias }> {
   let found = await find(context, path);
   if (found.source?.stat.isEvicted) {
     // Hashing fetches the file, and shows whether it still is what an alias stands for.
@@ -58,7 +64,7 @@ export async function findBytes(
   const { entry, source } = found;
   if (!entry) throw notFound(found.path);
   if (!source) throw new AppError('is-a-folder', `${entry.path} is a folder`);
-  return { ...found, entry, source };
+  return { entry, source, alias: found.alias };
 }
 
 export async function openFile(
@@ -66,7 +72,7 @@ export async function openFile(
   path: string,
 ): Promise<{ entry: Entry; reader: FileReader }> {
   const { files, disk } = context;
-  const attempt = async ({ entry, source }: Found) => {
+  const attempt = async ({ entry, source }: Pick<Found, 'entry' | 'source'>) => {
     if (!entry || !source) throw notFound(path);
     const reader = await files.openRead(disk.locate(source.path)).catch((error: unknown) => {
       if (hasCode(error, 'not-found')) return null;

@@ -10,8 +10,8 @@ const FILES_PER_TURN = 32;
 
 /** Brings the index in line with changes made from outside, through Files or USB. */
 export class Survey {
-  /** Settles once the walk at launch has told which files exist. */
-  launched: Promise<unknown> = Promise.resolve();
+  /** The walk at launch, until it has told which files exist. */
+  launching: Promise<void> | null = null;
   private lastUseMs = -Infinity;
   private isHashing = false;
   private isStopped = false;
@@ -23,6 +23,13 @@ export class Survey {
     private readonly tables: Tables,
     private readonly checksums: Checksums,
   ) {}
+
+  launch(): Promise<void> {
+    const finish = () => {
+      this.launching = null;
+    };
+    return (this.launching = this.scan().then(finish, finish));
+  }
 
   /** The user is at work, so hashing in the background waits. */
   noteUse(): void {
