@@ -22,6 +22,16 @@ export function basic({ user, password }) {
   return { Authorization: `Basic ${Buffer.from(`${user}:${password}`).toString('base64')}` };
 }
 
+/** Runs in the page. A verdict shows for 1.5 s only, which a busy machine could miss. */
+function recordAlerts() {
+  window.shownAlerts = new Set();
+  new MutationObserver(() => {
+    for (const alert of document.querySelectorAll('[role=alert]')) {
+      window.shownAlerts.add(alert.textContent);
+    }
+  }).observe(document.body, { subtree: true, childList: true, characterData: true });
+}
+
 /**
  * Gives a test file one Chromium, and each test the real command with a page on it. Every test
  * also fails if its page throws, or asks for anything beyond its own origin.
@@ -59,6 +69,7 @@ export function withBrowser() {
       page.on('websocket', (socket) => requests.push(socket.url()));
       page.on('pageerror', (error) => errors.push(error.message));
     });
+    await user.page.evaluate(recordAlerts);
     return {
       ...user,
       app,
@@ -77,8 +88,10 @@ export function withBrowser() {
       },
       /** Waits for the sheet's verdict, and for it to close by itself. */
       async verdict(message) {
-        await user.see(message);
+        const shown = () => user.page.evaluate(() => [...window.shownAlerts]);
+        await eventually(async () => expect(await shown()).toContain(message));
         await user.page.getByRole('dialog').waitFor({ state: 'detached' });
+        await user.page.evaluate(() => window.shownAlerts.clear());
       },
     };
   }
