@@ -128,17 +128,20 @@ describe('what Android apps send', () => {
 describe('the share activity', () => {
   const intent = () => sendIntent({ streams: [content(photo(), { name: 'a.png' })] });
   const running = [];
+  const standIns = ['device', 'expo', 'reactNative'].map(
+    (name) => `../../../testing/phone/${name}`,
+  );
+  const kept = standIns.map((path) => jest.requireActual(path));
 
   /** A new JavaScript runtime on the same phone, where nothing has opened the app yet. */
   function startProcess() {
-    const standIns = ['device', 'expo', 'reactNative'].map(
-      (name) => `../../../testing/phone/${name}`,
-    );
-    const kept = standIns.map((path) => require(path));
     jest.resetModules();
     standIns.forEach((path, index) => jest.doMock(path, () => kept[index]));
-    const modules = { ...require('../share/overlaySessions'), ...require('../../connect') };
-    running.push(require('../runningApp').runningApp);
+    const modules = {
+      ...jest.requireActual('../share/overlaySessions'),
+      ...jest.requireActual('../../connect'),
+    };
+    running.push(jest.requireActual('../runningApp').runningApp);
     return modules;
   }
 

@@ -128,7 +128,7 @@ describe('outbound requests', () => {
 
   it('would be seen here: netinfo probes Google when left to itself', async () => {
     newPhone('ios');
-    const netInfo = require('@react-native-community/netinfo');
+    const netInfo = jest.requireActual('@react-native-community/netinfo');
     netInfo.configure({});
     await netInfo.refresh();
     createNetwork();

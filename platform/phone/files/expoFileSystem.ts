@@ -5,7 +5,8 @@ interface NativeFile extends Pick<File, 'text' | 'write'> {
   open(mode: 'r' | 'w'): FileHandle;
 }
 
-// The native module itself: the package's wrappers would add a tenth to the share extension's own code.
+// The native module itself: the package's entry point would bring its downloads, uploads and
+// watchers into the share extension.
 export const expoFileSystem = requireNativeModule<{
   FileSystemFile: new (uri: string) => NativeFile;
   readonly availableDiskSpace: number;
