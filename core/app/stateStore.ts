@@ -10,7 +10,7 @@ const REDRAW_MS = 250;
 /** The state that screens draw. */
 export function createAppState(clock: ClockPort, initial: AppState) {
   const store = createStore<AppState>(() => initial);
-  const revising = batched(clock, REDRAW_MS, () => revise());
+  const revising = batched(clock, { delayMs: REDRAW_MS }, () => revise());
   const revise = () => {
     revising.cancel();
     store.setState((state) => ({ libraryRevision: state.libraryRevision + 1 }));

@@ -1,13 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import { batched } from '../batched';
+import { batched, IN_A_LULL } from '../batched';
 import { ALL_GROUPS, groupOf } from '../library/groups';
 import type { OpenLibrary } from '../library/openLibrary';
 import { encodeRecord, writeRecord } from '../records';
 import { checksumList, type SheetSettings, snapshotFile, snapshotFolder } from './snapshot';
 import type { SheetPorts } from './types';
-
-const PUBLISH_DELAY_MS = 2000;
 
 interface Sources {
   getSettings(): SheetSettings;
@@ -24,7 +22,7 @@ export class SnapshotPublisher {
     private readonly ports: SheetPorts,
     private readonly sources: Sources,
   ) {
-    this.later = batched(ports.clock, PUBLISH_DELAY_MS, () => void this.publish());
+    this.later = batched(ports.clock, IN_A_LULL, () => void this.publish());
   }
 
   outdate(...parts: ('settings' | 'folders')[]): void {

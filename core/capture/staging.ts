@@ -22,19 +22,30 @@ function describeItem(index: number, item: PreparedItem): JobItem {
     : { index, kind, suggestedName, label: item.label };
 }
 
-/** Native copies tell nothing of their progress, but the file that they write grows. */
-function watchGrowth({ files, clock }: SheetPorts, path: string, onSize: (size: number) => void) {
-  let isWatching = true;
+/**
+ * Follows a long copy. Native copies tell nothing of their progress, but the file that they write
+ * grows; flushing it as it does leaves little for the flush at the end. Returns the function that stops.
+ */
+function followCopy({ files, clock }: SheetPorts, path: string, onSize: (size: number) => void) {
+  let isFollowing = true;
+  let flushing: Promise<void> | null = null;
+  const flushAgain = () => {
+    // A failed flush stays in place: the system reports a lost write only once.
+    flushing ??= files.flush(path).then(() => void (flushing = null));
+    flushing.catch(() => undefined);
+  };
   const look = async () => {
     const stat = await files.stat(path).catch(() => null);
-    if (!isWatching) return;
+    if (!isFollowing) return;
     if (stat) onSize(stat.size);
+    if (stat) flushAgain();
     cancel = clock.after(PROGRESS_INTERVAL_MS, () => void look());
   };
   let cancel = clock.after(PROGRESS_INTERVAL_MS, () => void look());
-  return () => {
-    isWatching = false;
+  return async () => {
+    isFollowing = false;
     cancel();
+    await flushing;
   };
 }
 
@@ -48,14 +59,18 @@ async function copyIn(
   const size = 'uri' in item ? item.size : item.content.length;
   await requireSpace(ports.files, job.folder, size ?? 0);
   if (!('uri' in item)) return ports.files.writeText(part, item.content);
-  const stopWatching = watchGrowth(ports, part, (copied) => {
+  const stopFollowing = followCopy(ports, part, (copied) => {
     if (size) onFraction(Math.min(1, copied / size));
   });
+  let name;
   try {
-    return await share.copy(item.uri, part);
-  } finally {
-    stopWatching();
+    name = await share.copy(item.uri, part);
+  } catch (error) {
+    await stopFollowing().catch(() => undefined);
+    throw error;
   }
+  await stopFollowing();
+  return name;
 }
 
 /** Copies the items into the job. Gives the reason for each one that failed, by its index. */

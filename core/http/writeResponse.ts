@@ -1,5 +1,5 @@
 import { utf8 } from './bytes';
-import { httpDate } from './dates';
+import { responseDate } from './dates';
 import { statusLine } from './statusText';
 import type { ByteStream, HttpResponse } from './types';
 import type { Wire } from './Wire';
@@ -17,7 +17,7 @@ export interface Delivery {
 }
 
 function encodeHead({ status, headers }: HttpResponse, length: number | null, delivery: Delivery) {
-  let head = `${statusLine(status)}\r\nDate: ${httpDate(delivery.nowMs)}\r\n`;
+  let head = `${statusLine(status)}\r\nDate: ${responseDate(delivery.nowMs)}\r\n`;
   for (const name in headers) {
     const value = headers[name];
     head += `${name}: ${Array.isArray(value) ? value.join(`\r\n${name}: `) : value}\r\n`;

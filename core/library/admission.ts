@@ -1,5 +1,4 @@
 import { AppError } from '../errors';
-import { requireSpace } from '../freeSpace';
 import { addAlias, aliasEntry } from './aliases';
 import type { Copy } from './checksums';
 import { type Context, discard, tempLocation } from './context';
@@ -75,9 +74,8 @@ function requireUploadable(target: Found, { precondition }: UploadRequest): void
   requirePrecondition(target.entry, precondition);
 }
 
-export async function checkUpload(context: Context, request: UploadRequest, size: number | null) {
+export async function checkUpload(context: Context, request: UploadRequest): Promise<void> {
   requireUploadable(await find(context, request.path), request);
-  await requireSpace(context.files, context.tempFolder, size ?? 0);
 }
 
 async function compare(context: Context, target: Found, file: StagedFile, isThorough: boolean) {

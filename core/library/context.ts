@@ -24,6 +24,8 @@ export interface Context extends Pick<Ports, 'files' | 'keyValue' | 'clock' | 'r
   survey: Survey;
   /** Held to decide and commit, never to receive bytes. */
   lock: Mutex;
+  /** Staged files that have been brought in, and so leave nothing to remove. */
+  admitted: WeakSet<object>;
   events: LibraryEvents;
   tempFolder: string;
   /** Free clones of the content that aliases point at, named by checksum. */

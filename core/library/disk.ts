@@ -118,7 +118,10 @@ export class Disk {
     const parents = new Set<string>();
     if (added) parents.add(parentOf(added));
     if (removed) parents.add(parentOf(removed));
-    for (const parent of parents) {
+    // Finding a name free has just checked that folder's date. Finding one taken has not.
+    const isNewName =
+      added && !removed && this.rememberedSpelling(parentOf(added), nameOf(added)) === undefined;
+    for (const parent of isNewName ? [] : parents) {
       const known = this.names.get(parent);
       if (known && known.modifiedMs !== (await this.stat(parent))?.modifiedMs) {
         this.names.delete(parent);

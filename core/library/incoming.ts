@@ -1,12 +1,14 @@
+import { requireSpace } from '../freeSpace';
 import { type Context, discard, tempLocation } from './context';
-import type { IncomingFile } from './types';
+import type { IncomingFile, StagedFile } from './types';
 
 /** A temp file for bytes that are still arriving. */
-export async function receiveFile(context: Context): Promise<IncomingFile> {
+export async function receiveFile(context: Context, expectedSize: number): Promise<IncomingFile> {
+  await requireSpace(context.files, context.tempFolder, expectedSize);
   const location = tempLocation(context);
   const writer = await context.files.openWrite(location);
   let size = 0;
-  let isFinished = false;
+  let staged: StagedFile | undefined;
   return {
     write(bytes) {
       context.survey.noteUse();
@@ -14,12 +16,11 @@ export async function receiveFile(context: Context): Promise<IncomingFile> {
       return writer.write(bytes);
     },
     async finish() {
-      const sha256 = await writer.finish();
-      isFinished = true;
-      return { location, size, sha256 };
+      return (staged = { location, size, sha256: await writer.finish() });
     },
     async discard() {
-      if (!isFinished) await writer.abort();
+      if (!staged) await writer.abort();
+      else if (context.admitted.has(staged)) return;
       await discard(context, location);
     },
   };

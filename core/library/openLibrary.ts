@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { batched } from '../batched';
+import { batched, IN_A_LULL } from '../batched';
 import { AppError } from '../errors';
 import type { Ports, StorageLocation } from '../ports';
 import { captureFile, checkUpload, uploadFile } from './admission';
@@ -38,8 +38,6 @@ export interface OpenLibrary extends Library {
 
 export type LibraryPorts = Pick<Ports, 'files' | 'keyValue' | 'clock' | 'random'>;
 
-const INDEX_SAVE_DELAY_MS = 2000;
-
 function createFolder(context: Context, path: string): Promise<Entry> {
   return context.lock.runExclusive(async () => {
     const place = await findLocked(context, path);
@@ -60,7 +58,7 @@ export async function openLibrary(
 ): Promise<OpenLibrary> {
   // The index is a cache: if it cannot be saved, the next launch hashes a few files again.
   const saveIndex = (): Promise<void> => tables.index.save().catch(() => undefined);
-  const indexSaving = batched(clock, INDEX_SAVE_DELAY_MS, () => void saveIndex());
+  const indexSaving = batched(clock, IN_A_LULL, () => void saveIndex());
   let isOpen = false;
   const tables = new Tables(keyValue, id, (sha256) => {
     if (!isOpen) return;
@@ -73,6 +71,7 @@ export async function openLibrary(
   const context: Context = {
     ...{ files, keyValue, clock, random, id, events, disk, tables, checksums, survey },
     lock: new Mutex(),
+    admitted: new WeakSet(),
     tempFolder: `${workFolder}/temp`,
     sparesFolder: `${workFolder}/spares`,
   };
@@ -112,8 +111,8 @@ export async function openLibrary(
     },
     folders: () => visibleFolders(context),
     createFolder: (path) => createFolder(context, path),
-    checkUpload: (request, size) => checkUpload(context, request, size),
-    receive: () => receiveFile(context),
+    checkUpload: (request) => checkUpload(context, request),
+    receive: (expectedSize) => receiveFile(context, expectedSize ?? 0),
     upload: (file, request) => uploadFile(context, file, request),
     capture: (file, request) => captureFile(context, file, request),
     move: (from, to, options = {}) => moveEntry(context, from, to, options),

@@ -5,16 +5,36 @@ export const ROOT = '/';
 // A backslash is an ordinary character in a name, but some hosts would split on it.
 const PARENT_STEP = /(^|[/\\])\.\.([/\\]|$)/;
 
-/** The names along a library path. Refuses any spelling that could leave the root. */
-export function segmentsOf(path: string): string[] {
+// Names that are neither empty nor only dots, with nothing in them that needs a closer look.
+const PLAIN_PATH = /^(?:\/[^./\\\0][^/\\\0]*)+$/;
+
+/** Refuses any spelling that could leave the root. */
+export function normalizePath(path: string): string {
+  if (PLAIN_PATH.test(path)) return path;
   if (PARENT_STEP.test(path) || path.includes('\0')) {
     throw new AppError('forbidden', 'That path is outside the library');
   }
-  return path.split('/').filter((segment) => segment !== '' && segment !== '.');
+  return (
+    ROOT +
+    path
+      .split('/')
+      .filter((name) => name !== '' && name !== '.')
+      .join('/')
+  );
 }
 
-export function normalizePath(path: string): string {
-  return ROOT + segmentsOf(path).join('/');
+/** The names along a library path. */
+export function segmentsOf(path: string): string[] {
+  const normal = normalizePath(path);
+  const names = [];
+  // Several times quicker than `split` on a string that was just built.
+  for (let start = 1; start < normal.length;) {
+    const slash = normal.indexOf('/', start);
+    const end = slash < 0 ? normal.length : slash;
+    names.push(normal.slice(start, end));
+    start = end + 1;
+  }
+  return names;
 }
 
 export function childPath(folder: string, name: string): string {

@@ -56,12 +56,14 @@ export async function prepareSuccessor(
 /** Brings a complete file in by one rename, over a file or alias if `target` holds one. */
 export async function placeFile(
   context: Context,
-  { location, sha256 }: { location: string; sha256: string | undefined },
+  file: { location: string; sha256: string | undefined },
   target: Place,
 ): Promise<FileStat> {
   const { disk, checksums, tables } = context;
+  const { location, sha256 } = file;
   const stat = await prepareSuccessor(context, location, target, sha256);
   await disk.bringIn(location, target.path, false);
+  context.admitted.add(file);
   checksums.record(target.path, stat, sha256);
   tables.placeholders.delete(target.path);
   const overtaken = tables.aliases.get(target.path);

@@ -112,9 +112,10 @@ export interface Library {
 
   /** The parent must exist. */
   createFolder(path: string): Promise<Entry>;
-  /** Rejects as `upload` would for this path and size, so that a server can answer before the body. */
-  checkUpload(request: UploadRequest, expectedSize: number | null): Promise<void>;
-  receive(): Promise<IncomingFile>;
+  /** Rejects as `upload` would for this path, so that a server can answer before the body. */
+  checkUpload(request: UploadRequest): Promise<void>;
+  /** Rejects at once if there is no room for `expectedSize`. */
+  receive(expectedSize?: number | null): Promise<IncomingFile>;
   upload(file: StagedFile, request: UploadRequest): Promise<Admission>;
   /** A skipped file stays where it was staged, for the caller to remove. */
   capture(file: StagedFile, request: CaptureRequest): Promise<Admission>;

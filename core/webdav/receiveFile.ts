@@ -5,7 +5,7 @@ import type { Admission, StagedFile } from '../library/types';
 import type { Exchange } from './exchange';
 
 /** Finder sends its uploads chunked, and gives their size in a header of its own. */
-export function expectedSizeOf({ body, headers }: HttpRequest): number | null {
+function expectedSizeOf({ body, headers }: HttpRequest): number | null {
   return body.length ?? parseLength(headers.get('x-expected-entity-length'));
 }
 
@@ -14,11 +14,12 @@ export async function receiveFile(
   { request, library }: Exchange,
   admit: (file: StagedFile) => Promise<Admission>,
 ): Promise<Admission> {
-  const incoming = await library.receive();
+  const expectedSize = expectedSizeOf(request);
+  const incoming = await library.receive(expectedSize);
   try {
     for (let piece; (piece = await request.body.read());) await incoming.write(piece);
     const file = await incoming.finish();
-    if (file.size < (expectedSizeOf(request) ?? 0)) {
+    if (file.size < (expectedSize ?? 0)) {
       throw new HttpError(400, 'The body is shorter than announced');
     }
     return await admit(file);

@@ -54,7 +54,7 @@ describe.each(HOSTS)('on the %s host', (kind) => {
     const host = await serve({ kind });
     const shared = randomBytes(200_000);
     async function client(_, index) {
-      const own = [0, 1].map(() => randomBytes(index * 9973 + 1));
+      const own = [0, 1].map(() => randomBytes(index * 49_999 + 1));
       for (const [name, body] of [
         ['own', own[0]],
         ['twin', shared],

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { promisify } from 'node:util';
 
 import type { FileReader, FileWriter } from '../../core/ports';
+import { borrowBuffer } from './bufferPool';
 import { translating } from './systemErrors';
 
 /** Up to this size a blocking call is quicker than a trip through the thread pool. */
@@ -33,7 +34,7 @@ export function openReader(path: string): FileReader {
   return {
     read: translating((position, length) => {
       if (isClosed) throw new Error('The file is closed');
-      const read = readInto(fd, Buffer.allocUnsafe(length), position);
+      const read = readInto(fd, borrowBuffer(length), position);
       reading = Promise.allSettled([reading, read]).then(() => undefined);
       return read;
     }),

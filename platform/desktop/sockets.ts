@@ -3,6 +3,7 @@ import { createServer, type AddressInfo, type Socket } from 'node:net';
 
 import { AppError, messageOf } from '../../core/errors';
 import type { Connection, ListenOptions, SocketsPort } from '../../core/ports';
+import { returnerOf } from './bufferPool';
 import { noteSpentBytes } from './garbage';
 
 function connectionOf(socket: Socket): Connection {
@@ -16,9 +17,12 @@ function connectionOf(socket: Socket): Connection {
       if (!socket.writable) return;
       // Corked, so that a head and its body leave in one system call.
       socket.cork();
-      for (const part of parts) socket.write(part);
+      for (const part of parts) {
+        const giveBack = returnerOf(part);
+        socket.write(part, giveBack);
+        if (!giveBack) noteSpentBytes(part.length);
+      }
       socket.uncork();
-      for (const part of parts) noteSpentBytes(part.length);
       if (socket.writableNeedDrain && socket.writableLength > 0) {
         await new Promise<void>((resolve) => blockedWrites.push(resolve));
       }

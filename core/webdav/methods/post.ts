@@ -1,11 +1,9 @@
-import { hasCode } from '../../errors';
 import { HttpError } from '../../http/errors';
 import { percentDecode } from '../../http/target';
 import { repairName } from '../../library/names';
-import { childPath } from '../../library/paths';
 import { existingEntry } from '../entries';
 import type { MethodHandler } from '../exchange';
-import { expectedSizeOf, receiveFile } from '../receiveFile';
+import { receiveFile } from '../receiveFile';
 
 /** No form or plain request from another site can carry a header of ours. */
 export const FILE_NAME_HEADER = 'x-file-name';
@@ -23,13 +21,6 @@ export const post: MethodHandler = async (exchange) => {
   const folder = await existingEntry(exchange);
   if (!folder.isFolder) throw new HttpError(405, 'Files can be added only to a folder');
 
-  try {
-    const path = childPath(folder.path, name);
-    await library.checkUpload({ path, policy }, expectedSizeOf(request));
-  } catch (error) {
-    // Whatever is in the way of this name only leads to a suffix.
-    if (hasCode(error, 'no-space')) throw error;
-  }
   const { outcome, entry } = await receiveFile(exchange, (file) =>
     library.capture(file, { folder: folder.path, name, policy }),
   );

@@ -6,8 +6,10 @@ import { preconditionOf } from '../conditions';
 import { etagOf } from '../entries';
 import type { MethodHandler } from '../exchange';
 import { lockTokenIn, parseIfHeader } from '../ifHeader';
-import { expectedSizeOf, receiveFile } from '../receiveFile';
+import { receiveFile } from '../receiveFile';
 import { hrefOf } from '../urls';
+
+const AT_HAND_BYTES = 64 * 1024;
 
 export const put: MethodHandler = async (exchange) => {
   const { request, path, library, policy } = exchange;
@@ -23,7 +25,9 @@ export const put: MethodHandler = async (exchange) => {
     isEditorSave: headers.has('if-match') || !!lockTokenIn(parseIfHeader(headers.get('if'))),
     precondition: await preconditionOf(exchange),
   };
-  await library.checkUpload(upload, expectedSizeOf(request));
+  // A small body that was sent unasked is as good as here, so refusing early would save nothing.
+  const isAtHand = !headers.has('expect') && (request.body.length ?? Infinity) <= AT_HAND_BYTES;
+  if (!isAtHand) await library.checkUpload(upload);
 
   const { outcome, entry } = await receiveFile(exchange, (file) => library.upload(file, upload));
   const status = outcome === 'replaced' || outcome === 'unchanged' ? 204 : 201;
