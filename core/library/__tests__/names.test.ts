@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { foldName, numberingOf, repairName, storedNameProblem, typedNameProblem } from '../names';
 import { isScratch, normalizePath } from '../paths';
