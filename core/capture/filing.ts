@@ -13,6 +13,8 @@ export interface Filed {
   results: CaptureResult[];
   /** Items that never finished copying in. They have no result. */
   incomplete: JobItem[];
+  /** The job lists its checksums, which other sheets count as saved for as long as it exists. */
+  isConsulted: boolean;
 }
 
 /** With a damaged manifest the names are gone, but the bytes are still worth saving. */
@@ -47,13 +49,13 @@ export async function fileItems(
 ): Promise<Filed> {
   const { files, clock } = ports;
   const { items, receivedMs } = (await job.read('manifest')) ?? (await salvageManifest(ports, job));
-  const checksums = (await job.read('checksums')) ?? {};
+  const checksums = await job.read('checksums');
 
   const fileItem = async (item: JobItem): Promise<CaptureResult | null> => {
     const { index: itemIndex } = item;
     const location = job.itemFile(itemIndex);
     const stat = await files.stat(location);
-    const sealed = checksums[itemIndex];
+    const sealed = checksums?.[itemIndex];
     const content =
       stat && sealed?.size === stat.size ? sealed : await sealItem(ports, job, itemIndex);
     if (!content)
@@ -76,7 +78,7 @@ export async function fileItems(
     return result;
   };
 
-  const filed: Filed = { results: [], incomplete: [] };
+  const filed: Filed = { results: [], incomplete: [], isConsulted: checksums !== null };
   for (const [done, item] of items.entries()) {
     onProgress?.({ done, total: items.length, itemFraction: null });
     if (done > 0) await clock.yieldTurn();

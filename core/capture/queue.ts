@@ -89,7 +89,7 @@ export class JobQueue {
 
   private async file(job: Job, commit: Commit, onProgress?: (progress: SheetProgress) => void) {
     const filed = await fileItems(this.ports, this.options.getLibrary(), job, commit, onProgress);
-    await this.options.publishSnapshot();
+    if (filed.isConsulted) await this.options.publishSnapshot();
     if (commit.wantsReport) await writeReport(this.ports, job, filed.results);
     // A finished job that cannot be removed now has nothing left to repeat, and goes next time.
     if (filed.results.every(({ error }) => error === null))

@@ -21,16 +21,18 @@ describe('the sheet without the app', () => {
   });
 
   it('keeps the bytes of a provisional skip, and saves them if the original has gone', async () => {
-    const { ports, share } = await launch();
-    await share([a]);
+    const { ports, api } = await launch();
+    await shareFromExtension(ports, [a]);
+    await api.refresh();
     await ports.files.remove('/local/files/Inbox/a.txt');
     expect((await shareFromExtension(ports, [a])).message).toBe('Skipped – already saved');
     expect((await relaunch(ports)).stored()).toEqual({ '/Inbox/a.txt': 'aaa' });
   });
 
   it('learns of a delete when the app goes to the background', async () => {
-    const { ports, share, api } = await launch();
-    await share([a]);
+    const { ports, api } = await launch();
+    await shareFromExtension(ports, [a]);
+    await api.refresh();
     await api.remove(['/Inbox/a.txt']);
     ports.lifecycle.emit('background');
     await new Promise(setImmediate);
