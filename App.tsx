@@ -6,7 +6,7 @@ import { Connected } from './components/Connected';
 import { FailureReport } from './components/FailureReport';
 import { IncomingShares } from './components/IncomingShares';
 import { ThemeProvider } from './components/ThemeProvider';
-import { Navigation } from './navigation';
+import { RootNavigator } from './navigation';
 import { connect } from './platform/connect';
 
 void preventAutoHideAsync();
@@ -17,7 +17,7 @@ export default function App() {
       <ThemeProvider>
         <Connected connect={connect}>
           <IncomingShares>
-            <Navigation />
+            <RootNavigator />
           </IncomingShares>
           <FailureReport />
         </Connected>

@@ -10,7 +10,7 @@ import type { RootParams } from './types';
 
 const Root = createStackNavigator<RootParams>();
 
-export function Navigation() {
+export function RootNavigator() {
   const { dark, palette } = useTheme<AppTheme>();
   const theme = useMemo(
     () => ({
